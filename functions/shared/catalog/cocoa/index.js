@@ -1,0 +1,4 @@
+module.exports = {
+  facts: require('./facts.json'),
+  texts: { en: require('./en.json'), fr: require('./fr.json') },
+};
