@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { deleteApp, initializeApp } from 'firebase/app';
+import {
+  connectAuthEmulator,
+  GoogleAuthProvider,
+  initializeAuth,
+  signInWithCredential,
+} from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore, terminate } from 'firebase/firestore';
+import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+import firebaseConfig from '../../firebase.dev.json';
+
+export const PROJECT_ID = 'demo-leafscout';
+export const { emulators: EMULATORS } = firebaseConfig;
+
+export function getFunctionUrl(name) {
+  const { host, port } = EMULATORS.functions;
+  return `http://${host}:${port}/${PROJECT_ID}/us-central1/${name}`;
+}
+
+/** Returns the JSON that the Auth emulator accepts as the Google ID token of `subject`. */
+export function buildGoogleIdToken(subject) {
+  return JSON.stringify({ sub: subject, email: `${subject}@example.com`, name: 'Test Farmer' });
+}
+
+/** Returns a new Firebase client that is connected to the emulators and signed out. */
+export function createSignedOutClient() {
+  const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, randomUUID());
+  const firebaseAuth = initializeAuth(app);
+  const firestore = getFirestore(app);
+  const functions = getFunctions(app);
+  const authUrl = `http://${EMULATORS.auth.host}:${EMULATORS.auth.port}`;
+  connectAuthEmulator(firebaseAuth, authUrl, { disableWarnings: true });
+  connectFirestoreEmulator(firestore, EMULATORS.firestore.host, EMULATORS.firestore.port);
+  connectFunctionsEmulator(functions, EMULATORS.functions.host, EMULATORS.functions.port);
+
+  async function close() {
+    await terminate(firestore);
+    await deleteApp(app);
+  }
+
+  return { firebaseAuth, firestore, functions, mediaBaseUrl: getFunctionUrl('media'), close };
+}
+
+/** Returns a new signed-in client. Clients with the same `subject` are one user's two phones. */
+export async function createEmulatorClient({ subject = randomUUID() } = {}) {
+  const client = createSignedOutClient();
+  const credential = GoogleAuthProvider.credential(buildGoogleIdToken(subject));
+  const { user } = await signInWithCredential(client.firebaseAuth, credential);
+  return { ...client, user: { uid: user.uid, email: user.email, displayName: user.displayName } };
+}
