@@ -82,6 +82,8 @@ service cloud.firestore {
 
       allow get: if isOwner();
       allow create: if isOwnerWrite() && isUser(request.resource.data);
+      // A phone learns the server's time by writing `syncedAt` and reading it back.
+      allow update: if isOwnerWrite() && changesOnly(request.resource.data, ['syncedAt']);
 
       match /farms/{id} {
         function isFarm(data) {

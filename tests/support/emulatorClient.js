@@ -8,15 +8,7 @@ import {
 } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore, terminate } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
-import firebaseConfig from '../../firebase.dev.json';
-
-export const PROJECT_ID = 'demo-leafscout';
-export const { emulators: EMULATORS } = firebaseConfig;
-
-export function getFunctionUrl(name) {
-  const { host, port } = EMULATORS.functions;
-  return `http://${host}:${port}/${PROJECT_ID}/us-central1/${name}`;
-}
+import { emulators, getFunctionUrl, PROJECT_ID } from '../../dev/emulatorConfig';
 
 /** Returns the JSON that the Auth emulator accepts as the Google ID token of `subject`. */
 export function buildGoogleIdToken(subject) {
@@ -29,10 +21,10 @@ export function createSignedOutClient() {
   const firebaseAuth = initializeAuth(app);
   const firestore = getFirestore(app);
   const functions = getFunctions(app);
-  const authUrl = `http://${EMULATORS.auth.host}:${EMULATORS.auth.port}`;
+  const authUrl = `http://${emulators.auth.host}:${emulators.auth.port}`;
   connectAuthEmulator(firebaseAuth, authUrl, { disableWarnings: true });
-  connectFirestoreEmulator(firestore, EMULATORS.firestore.host, EMULATORS.firestore.port);
-  connectFunctionsEmulator(functions, EMULATORS.functions.host, EMULATORS.functions.port);
+  connectFirestoreEmulator(firestore, emulators.firestore.host, emulators.firestore.port);
+  connectFunctionsEmulator(functions, emulators.functions.host, emulators.functions.port);
 
   async function close() {
     await terminate(firestore);
