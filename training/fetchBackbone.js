@@ -1,18 +1,13 @@
-const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 
 const { BACKBONE_PATH, BACKBONE_SHA256 } = require('../functions/src/engine/backboneFile');
 const { DATA_BACKBONE_PATH } = require('./paths');
-const { runMain, writeFileAtomically } = require('./scriptSupport');
+const { computeSha256, runMain, writeFileAtomically } = require('./scriptSupport');
 
 const DEFAULT_BACKBONE_URL =
   'https://raw.githubusercontent.com/mehtaaarush/uav-gps-free-localization/e107246ecc8282c13238d673c873cc224f24ff67/docs/model/dinov2_vits14_int8.onnx';
 const DOWNLOAD_TIMEOUT_MS = 120_000;
-
-function computeSha256(bytes) {
-  return createHash('sha256').update(bytes).digest('hex');
-}
 
 async function downloadBackbone(url) {
   try {

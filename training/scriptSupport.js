@@ -1,5 +1,10 @@
+const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
+
+function computeSha256(content) {
+  return createHash('sha256').update(content).digest('hex');
+}
 
 /** Runs a script's entry function. A rejection prints its message and sets exit code 1. */
 function runMain(main) {
@@ -17,4 +22,4 @@ function writeFileAtomically(filePath, content) {
   fs.renameSync(temporaryPath, filePath);
 }
 
-module.exports = { runMain, writeFileAtomically };
+module.exports = { computeSha256, runMain, writeFileAtomically };

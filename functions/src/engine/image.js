@@ -1,5 +1,10 @@
 const sharp = require('sharp');
 
+const { QUALITY_THUMBNAIL_SIZE, assessImageQuality } = require('../../shared/imageQuality');
+
+// No image is processed twice, so libvips' operation cache would only retain memory.
+sharp.cache(false);
+
 const CHANNEL_COUNT = 3;
 const SQUARE_SIZE = 308;
 const VIEW_SIZE = SQUARE_SIZE / 2;
@@ -35,6 +40,11 @@ async function scaleSquare(square, size) {
   return { data, width: size, height: size, channels: CHANNEL_COUNT };
 }
 
+/** Returns the quality issue of a decoded square, or null. */
+async function assessSquareQuality(square) {
+  return assessImageQuality(await scaleSquare(square, QUALITY_THUMBNAIL_SIZE));
+}
+
 function extractQuarter(square, left, top) {
   const region = { left, top, width: VIEW_SIZE, height: VIEW_SIZE };
   return openSquare(square).extract(region).raw().toBuffer();
@@ -51,4 +61,4 @@ async function extractViews(square) {
   return [whole.data, ...quarters];
 }
 
-module.exports = { CHANNEL_COUNT, VIEW_SIZE, decodeSquare, extractViews, scaleSquare };
+module.exports = { CHANNEL_COUNT, VIEW_SIZE, assessSquareQuality, decodeSquare, extractViews };

@@ -1,0 +1,78 @@
+const { HEALTHY } = require('../functions/src/engine/bands');
+const { computeLogits, computeSoftmax } = require('../functions/src/engine/linearModel');
+
+// Each is stricter than the promised figure (94%, 72%, 2%), to allow for sampling error.
+const HIGH_PRECISION = 0.955;
+const MEDIUM_PRECISION = 0.75;
+const MAX_FALSE_HEALTHY_RATE = 0.015;
+
+const MIN_BAND_SIZE = 30;
+// A threshold that no probability reaches.
+const UNREACHABLE = 2;
+const LOGIT_SCALES = Array.from({ length: 80 }, (_, index) => 0.2 * 1.05 ** index);
+
+/** Temperature scaling: returns `model` with the logit scale that minimises the log loss. */
+function scaleTemperature(model, examples) {
+  const logits = examples.map((example) => computeLogits(model, example.features));
+  const losses = LOGIT_SCALES.map((scale) =>
+    examples.reduce((loss, { label }, index) => {
+      const probabilities = computeSoftmax(logits[index].map((logit) => logit * scale));
+      return loss - Math.log(probabilities[model.classes.indexOf(label)]);
+    }, 0),
+  );
+  const scale = LOGIT_SCALES[losses.indexOf(Math.min(...losses))];
+  return {
+    classes: model.classes,
+    weights: model.weights.map((vector) => vector.map((weight) => weight * scale)),
+    biases: model.biases.map((bias) => bias * scale),
+  };
+}
+
+function sortByProbability(predictions) {
+  return [...predictions].sort((first, second) => second.probability - first.probability);
+}
+
+/** Returns the lowest threshold at which the predictions at or above it reach `precision`. */
+function findPrecisionThreshold(predictions, precision) {
+  let threshold = UNREACHABLE;
+  let correctCount = 0;
+  sortByProbability(predictions).forEach(({ predicted, label, probability }, index) => {
+    if (predicted === label) correctCount += 1;
+    const count = index + 1;
+    if (count >= MIN_BAND_SIZE && correctCount / count >= precision) threshold = probability;
+  });
+  return threshold;
+}
+
+/** Returns the threshold that admits at most MAX_FALSE_HEALTHY_RATE of the diseased photos. */
+function findHealthyThreshold(predictions) {
+  const diseased = predictions.filter(({ label }) => label !== HEALTHY);
+  const misses = sortByProbability(diseased.filter(({ predicted }) => predicted === HEALTHY));
+  const firstExcessMiss = misses[Math.floor(MAX_FALSE_HEALTHY_RATE * diseased.length)];
+  return firstExcessMiss ? firstExcessMiss.probability + Number.EPSILON : 0;
+}
+
+/**
+ * Fits `{ high, medium, healthy }` to held-out top predictions of the form
+ * `{ predicted, label, probability, isMediumOnly }`.
+ */
+function fitThresholds(predictions) {
+  const minHealthy = findHealthyThreshold(predictions);
+  const admitted = predictions.filter(
+    ({ predicted, probability }) => predicted !== HEALTHY || probability >= minHealthy,
+  );
+  const high = findPrecisionThreshold(
+    admitted.filter(({ isMediumOnly }) => !isMediumOnly),
+    HIGH_PRECISION,
+  );
+  const medium = Math.min(
+    high,
+    findPrecisionThreshold(
+      admitted.filter(({ isMediumOnly, probability }) => isMediumOnly || probability < high),
+      MEDIUM_PRECISION,
+    ),
+  );
+  return { high, medium, healthy: Math.max(minHealthy, medium) };
+}
+
+module.exports = { fitThresholds, scaleTemperature };
