@@ -11,6 +11,7 @@ export function createMemoryPhotoFiles(files = new Map()) {
     files,
     readBytes,
     moveIn: async (sourceUri, name) => void files.set(name, new TextEncoder().encode(sourceUri)),
+    writeBytes: async (name, bytes) => void files.set(name, bytes),
     copy: async (name, newName) => void files.set(newName, await readBytes(name)),
     getUri: (name) => `memory://${name}`,
     remove: async (name) => void files.delete(name),

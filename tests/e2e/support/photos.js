@@ -1,0 +1,24 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import sharp from 'sharp';
+
+const ROOT_DIRECTORY = path.join(__dirname, '../../..');
+const SAMPLES_DIRECTORY = path.resolve(
+  ROOT_DIRECTORY,
+  process.env.DATA_DIRECTORY ?? '../shared',
+  'samples',
+);
+
+export const hasSamples = fs.existsSync(SAMPLES_DIRECTORY);
+
+/** Returns a JPEG of a drawn maize leaf with long tan lesions. */
+export function drawLeafPhoto() {
+  return sharp(path.join(__dirname, 'leaf.svg')).jpeg({ quality: 85 }).toBuffer();
+}
+
+/** Returns the sample JPEG `name` (such as `maize_rust`), or the drawn leaf without the samples. */
+export async function loadPhoto(name) {
+  return hasSamples
+    ? fs.readFileSync(path.join(SAMPLES_DIRECTORY, `${name}.jpg`))
+    : drawLeafPhoto();
+}
