@@ -114,15 +114,19 @@ export function createReplica({ userId, storage, photoFiles, clock, data }) {
 
   /**
    * Commits the changes, `{ collection, entry }`, that `getChanges()` returns once earlier writes
-   * have finished, then runs `cascadeSteps`. Subscribers are notified once.
+   * have finished, then runs `cascadeSteps` if there were any. Subscribers are notified once.
    */
   function commit(getChanges, cascadeSteps = []) {
     return runExclusively(() => {
       const changes = getChanges().filter(
         ({ collection, entry }) => entry !== entries[collection].get(entry.record.id),
       );
-      return commitChanges(changes, cascadeSteps);
+      return changes.length > 0 ? commitChanges(changes, cascadeSteps) : undefined;
     });
+  }
+
+  function runCascade(cascadeSteps) {
+    return runExclusively(() => commitChanges([], cascadeSteps));
   }
 
   /** Replaces one entry with `update(entry)`, which may return undefined to change nothing. */
@@ -187,6 +191,7 @@ export function createReplica({ userId, storage, photoFiles, clock, data }) {
     entries,
     unreadableRecords: data.unreadableRecords,
     commit,
+    runCascade,
     updateEntry,
     updateQueuedEntries,
     removeTombstones,

@@ -11,7 +11,7 @@ export async function openUserStore({ userId, storage, photoFiles, clock, create
   const data = await loadUserData({ userId, storage });
   const replica = createReplica({ userId, storage, photoFiles, clock, data });
   // Completes a cascade that the death of the process interrupted.
-  await replica.commit(() => [], DELETION_STEPS);
+  await replica.runCascade(DELETION_STEPS);
   const actions = createActions({ replica, userId, clock, createId });
   return { ...replica.store, actions, replica };
 }
