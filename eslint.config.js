@@ -34,7 +34,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.js', '{benchmarks,dev,functions,plugins,tests,training}/**'],
+    files: ['*.js', '{.ci,assets,benchmarks,dev,functions,plugins,tests,training}/**'],
     languageOptions: { globals: globals.node },
   },
   {

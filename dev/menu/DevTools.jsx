@@ -5,7 +5,7 @@ import { Icon } from '../../src/components/Icon';
 import { OptionSheet } from '../../src/components/OptionSheet';
 import { Touchable } from '../../src/components/Touchable';
 import { colors } from '../../src/constants/theme';
-import { useSessionState } from '../../src/hooks/useSession';
+import { useSessionManager, useSessionState } from '../../src/hooks/useSession';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { devSettings } from '../devSettings';
 import { getFunctionUrl } from '../emulatorConfig';
@@ -32,14 +32,15 @@ function LoginChooser() {
 
 /** The test login chooser, the dev menu, and the `leafscoutDev` global that browser tests drive. */
 export function DevTools({ host }) {
+  const sessionManager = useSessionManager();
   const { session } = useSessionState();
   const { isAnalysisFailing, isMenuButtonHidden } = useStore(devSettings);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const userId = session?.user.uid;
 
   useEffect(() => {
-    globalThis.leafscoutDev = { devSettings, loginChooser, navigationRef, session };
-  }, [session]);
+    globalThis.leafscoutDev = { devSettings, loginChooser, navigationRef, session, sessionManager };
+  }, [session, sessionManager]);
 
   useEffect(() => {
     if (!userId) return;

@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-// eslint-disable-next-line import/named -- only the SDK's React Native build has this export.
 import { getReactNativePersistence } from 'firebase/auth';
 import { createPhoneServices } from '../../src/services/createPhoneServices';
 

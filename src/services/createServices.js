@@ -1,4 +1,3 @@
-// eslint-disable-next-line import/named -- only the SDK's React Native build has this export.
 import { getReactNativePersistence } from 'firebase/auth';
 import { createCrashReporter } from './crashReporter';
 import { createBackendServices } from './createBackendServices';

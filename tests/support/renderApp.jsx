@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { createEmitter } from '../../dev/fakes/createEmitter';
 import { createFakeAppState } from '../../dev/fakes/fakeAppState';
 import { createFakeAuth } from '../../dev/fakes/fakeAuth';
+import { createFakeDatabase } from '../../dev/fakes/fakeDatabase';
 import { createFakeMediaStore } from '../../dev/fakes/fakeMediaStore';
 import { createFakeNetwork } from '../../dev/fakes/fakeNetwork';
 import { createFakeWeather } from '../../dev/fakes/fakeWeather';
@@ -23,6 +24,7 @@ const DENIED = { granted: false, canAskAgain: false, status: 'denied' };
 export function createTestServices(overrides = {}) {
   const clock = overrides.clock ?? { now: () => Date.now() };
   const photoFiles = createMemoryPhotoFiles();
+  const database = createFakeDatabase({ clock });
   const backButton = createEmitter();
   return {
     appState: createFakeAppState(),
@@ -32,7 +34,7 @@ export function createTestServices(overrides = {}) {
     camera: { getPermission: async () => GRANTED, requestPermission: async () => GRANTED },
     clock,
     crashReporter: { captureError: jest.fn() },
-    createDatabase: () => new Proxy({}, { get: () => () => new Promise(() => {}) }),
+    createDatabase: () => database,
     createId: randomUUID,
     createMediaStore: (userId) =>
       createFakeMediaStore({ photoFiles, storedFiles: createMemoryPhotoFiles(), clock, userId }),
@@ -72,7 +74,7 @@ export async function renderApp({ records = {}, services: overrides, route } = {
       <SessionProbe />
     </App>,
   );
-  await screen.findAllByRole('tab', {}, { timeout: 20_000 });
+  await screen.findAllByRole('tab');
   if (route) await act(async () => navigationRef.navigate(...route));
   return { services, store: reportSession.mock.lastCall[0].store };
 }

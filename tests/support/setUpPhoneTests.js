@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock(
@@ -15,3 +16,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: measure(100),
   };
 });
+
+// The first render of a screen loads its modules, which exceeds the default of 1 s on two cores.
+configure({ asyncUtilTimeout: 15_000 });
