@@ -4,7 +4,10 @@ const DATE_FORMAT = 'YYYY-MM-DD';
 
 /** Returns the local date of `time` (a `Date` or epoch milliseconds) as `YYYY-MM-DD`. */
 export function toDateString(time) {
-  return moment(time).format(DATE_FORMAT);
+  // History and the export call this for every day or scan, where moment is too slow.
+  const date = new Date(time);
+  const pad = (value) => String(value).padStart(2, '0');
+  return `${date.getFullYear()}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
 }
 
 /** Returns the start of the local day that `dateString` names. */
