@@ -42,6 +42,7 @@ export function createBrowserPhotoFiles(userId) {
   return {
     list,
     remove,
+    removeTemporary: async (uri) => URL.revokeObjectURL(uri),
     moveIn: async (sourceUri, name) => writeBlob(name, await (await fetch(sourceUri)).blob()),
     copy: async (name, newName) => writeBlob(newName, await readBlob(name)),
     // A missing file gives a URI that fails to load, as it does on a phone.

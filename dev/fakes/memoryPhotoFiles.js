@@ -15,6 +15,7 @@ export function createMemoryPhotoFiles(files = new Map()) {
     copy: async (name, newName) => void files.set(newName, await readBytes(name)),
     getUri: (name) => `memory://${name}`,
     remove: async (name) => void files.delete(name),
+    removeTemporary: async () => {},
     list: async () => [...files.keys()],
     clear: async () => files.clear(),
   };

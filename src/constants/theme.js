@@ -17,6 +17,7 @@ export const colors = {
   onDark: '#FFFFFF',
   dark: '#111827',
   scrim: 'rgba(17, 24, 39, 0.55)',
+  photoShade: 'rgba(0, 0, 0, 0.5)',
   onDarkFaint: 'rgba(255, 255, 255, 0.22)',
   danger: '#B91C1C',
   dangerLight: '#FEF2F2',

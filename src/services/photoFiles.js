@@ -1,6 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Failure } from '../utils/failures';
 
+function deleteFile(file) {
+  if (file.exists) file.delete();
+}
+
 /** The photo files of `userId`, addressed by name inside a subdirectory of the documents. */
 export function createPhotoFiles(userId) {
   const directory = new Directory(Paths.document, 'photos', userId);
@@ -28,10 +32,9 @@ export function createPhotoFiles(userId) {
     },
     getUri: (name) => Paths.join(directory, name),
     readBytes: async (name) => getExistingFile(name).bytes(),
-    async remove(name) {
-      const file = new File(directory, name);
-      if (file.exists) file.delete();
-    },
+    remove: async (name) => deleteFile(new File(directory, name)),
+    /** Removes a cache file of the camera, the gallery or the photo processor. */
+    removeTemporary: async (uri) => deleteFile(new File(uri)),
     list: async () => (directory.exists ? directory.list().map((file) => file.name) : []),
     async clear() {
       if (directory.exists) directory.delete();
