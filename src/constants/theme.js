@@ -25,6 +25,9 @@ export const colors = {
   warningBorder: '#F59E0B',
   info: '#1D4ED8',
   mapBackground: '#3F5B38',
+  mapFill: '#4ADE80',
+  mapPosition: '#2563EB',
+  sun: '#D97706',
 };
 
 export const tones = {
