@@ -6,10 +6,10 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 
 /** Shows the current `value` of a choice that `onPress` changes in a sheet or picker. */
-export function SelectCard({ icon, label, value, onPress }) {
+export function SelectCard({ icon, leading, label, value, onPress }) {
   return (
     <Card aria-label={`${label}, ${value}`} onPress={onPress} style={styles.card}>
-      <IconTile icon={icon} />
+      {leading ?? <IconTile icon={icon} />}
       <View style={styles.texts}>
         <AppText variant="secondary">{label}</AppText>
         <AppText variant="bodyStrong" numberOfLines={2}>
