@@ -5,14 +5,23 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** A row of a card or sheet. With `onPress` it is a button, and `trailing` defaults to a chevron. */
-export function ListRow({ title, subtitle, leading, trailing, titleColor, style, ...props }) {
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  titleColor,
+  titleLineCount,
+  style,
+  ...props
+}) {
   const Container = props.onPress ? Touchable : View;
   const chevron = props.onPress && <Icon name="chevron-forward" color={colors.decorativeIcon} />;
   return (
     <Container style={[styles.row, style]} {...props}>
       {leading}
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={titleColor}>
+        <AppText variant="bodyStrong" color={titleColor} numberOfLines={titleLineCount}>
           {title}
         </AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}

@@ -18,7 +18,7 @@ export const CONTENT_PADDING = {
  * below the content. A screen with its own list sets `isScrollable={false}` and gives the list
  * `CONTENT_PADDING`. The remaining props go to `ScreenHeader`.
  */
-export function Screen({ isScrollable = true, footer, children, ...headerProps }) {
+export function Screen({ isScrollable = true, scrollRef, footer, children, ...headerProps }) {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
@@ -28,7 +28,11 @@ export function Screen({ isScrollable = true, footer, children, ...headerProps }
       <OfflineBar />
       <ScreenHeader {...headerProps} />
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
       ) : (
