@@ -99,12 +99,16 @@ export function createDatabase({ firestore, userId, createId }) {
 
   /** Creates or touches the user's document, and returns the server's time. */
   async function ensureUser({ email, displayName }) {
-    const profile = { id: createId(), providerSubject: userId, email, displayName };
     const touchUser = () => updateDoc(userReference, encodeValues({}));
-    const createUser = () =>
-      setDoc(userReference, encodeValues({ ...profile, createdAt: Date.now() }));
-    // The first write is refused for a new user, and the second when another phone was faster.
-    await touchUser().catch(createUser).catch(touchUser);
+    if ((await getDocFromServer(userReference)).exists()) {
+      await touchUser();
+    } else {
+      const profile = { id: createId(), providerSubject: userId, email, displayName };
+      // The rules refuse this write when another phone has created the document meanwhile.
+      await setDoc(userReference, encodeValues({ ...profile, createdAt: Date.now() })).catch(
+        touchUser,
+      );
+    }
     return decodeSnapshot(await getDocFromServer(userReference)).syncedAt;
   }
 

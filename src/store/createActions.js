@@ -20,9 +20,7 @@ function assertValidRecord(collection, record) {
 
 /** Returns whether the server may hold `entry` in a field that `changes` take it out of. */
 function isMoveOutOfField({ record, server }, changes) {
-  if (!record.fieldId || !('fieldId' in changes) || changes.fieldId === record.fieldId) {
-    return false;
-  }
+  if (!('fieldId' in changes) || changes.fieldId === record.fieldId) return false;
   // A scan is first written once all of its photos are stored.
   return server !== null || (record.photos ?? []).every((photo) => photo.remoteId !== null);
 }
