@@ -1,0 +1,47 @@
+/** Each service or model, with the key of the text that says what it does. */
+export const SERVICE_CREDITS = [
+  { name: 'Open-Meteo', textKey: 'weather', icon: 'partly-sunny', url: 'https://open-meteo.com/' },
+  { name: 'Mapbox', textKey: 'maps', icon: 'map', url: 'https://www.mapbox.com/about/maps' },
+  {
+    name: 'DINOv2 (Meta)',
+    textKey: 'model',
+    icon: 'eye',
+    url: 'https://github.com/facebookresearch/dinov2',
+  },
+];
+
+/** The training photos, as `[collection, authors, licence]`. An unknown value is left out. */
+export const PHOTO_CREDITS = [
+  ['Dataset for Crop Pest and Disease Detection', 'Mensah Kwabena et al. 2023', 'CC BY 4.0'],
+  ['PlantDoc', 'Singh et al. 2020', 'CC BY 4.0'],
+  ['PlantVillage', 'Hughes, Salathé 2015', 'Creative Commons'],
+  ['Field-PlantVillage', 'PatrickGui'],
+  ['iCassava 2019'],
+  ['Cassava Leaf Disease Classification', 'Kaggle 2020'],
+  ['Fall armyworm challenge', 'Zindi'],
+  ['Tanzania maize imagery'],
+  ['TomatoPD-IMG', 'wenkaiyan-kevin'],
+  ['Tuta absoluta, Nigeria', 'Shehu et al. 2025'],
+  ['Cacao Diseases, Philippines', 'zaldyjr', 'CC BY-SA 4.0'],
+  ['Cocoa Diseases Localization', 'bryandarquea', 'CC BY-NC-SA 4.0'],
+  ['KaraAgroAI Cocoa', 'Akogo et al. 2022', 'CC0'],
+  ['Cocoa Diseases', 'Serrano Arenas, Torres Villamizar 2020', 'ODbL 1.0'],
+  ['Enfermedades del cacao', 'class-oirrr', 'CC BY 4.0'],
+  ['Chilli and Onion Plant Leaf Images', 'Mendeley Data', 'CC BY 4.0'],
+  ['Skripsi Penyakit Daun Cabai', 'skripsi-ashar', 'CC BY 4.0'],
+  ['Anthracnose Disease in Chilli', 'prudhvi143413s'],
+  ['Chili Plant Disease'],
+  ['Image dataset of Cabbage Crop diseases', 'Ayawli et al. 2025', 'CC BY 4.0'],
+  ['Cabbage-Disease-Model', 'Desmond-netw'],
+  ['cabbage', 'ttrriisshhhhhhh'],
+  ['cabbage_detector', 'saisankargochhayat'],
+  ['Cauliflower Disease', 'lasthunat'],
+  ['Chinese cabbage disease detection', 'giane901'],
+  ['Fruits and Vegetables Image Recognition'],
+  ['Vegetable Image Dataset', 'Ahmed, Mamun, Asif 2021', 'CC BY-SA 4.0'],
+  ['ImageNet sample images', 'EliSchwartz'],
+  ['iBean', 'CC BY 4.0'],
+  ['Paddy Disease Classification', 'CC BY 4.0'],
+  ['DeepWeeds', 'Olsen et al.', 'CC BY 4.0'],
+  ['Mendeley Data zfcv9fmrgv', 'CC BY 4.0'],
+];
