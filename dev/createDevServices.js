@@ -3,10 +3,15 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { createBackendServices } from '../src/services/createBackendServices';
 import { initialiseFirebase } from '../src/services/firebase';
+import { Failure } from '../src/utils/failures';
 import { emulators, getFunctionUrl, PROJECT_ID, REGION } from './emulatorConfig';
 import { createFakeWeather } from './fakes/fakeWeather';
 import { injectFailures } from './injectFailures';
 import { testGoogleSignIn } from './testLogins';
+
+function logUnexpectedError(error) {
+  if (!(error instanceof Failure)) console.warn('Crash report:', error);
+}
 
 /** Joins a platform's device `services` to the emulators on `host`. */
 export function createDevServices({ services, host, persistence }) {
@@ -29,7 +34,7 @@ export function createDevServices({ services, host, persistence }) {
       googleSignIn: testGoogleSignIn,
       createId: services.createId,
     }),
-    crashReporter: { captureError: (error) => console.warn('Crash report:', error) },
+    crashReporter: { captureError: logUnexpectedError },
     weather: createFakeWeather({ clock: services.clock }),
   });
 }

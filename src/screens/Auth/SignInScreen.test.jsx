@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import { createFakeAuth } from '../../../dev/fakes/fakeAuth';
 import { createTestServices, TEST_USER } from '../../../tests/support/renderApp';
 import { App } from '../../App';
@@ -7,7 +7,7 @@ import { Failure } from '../../utils/failures';
 async function pressSignIn(authOverrides) {
   const auth = { ...createFakeAuth({ nextUser: TEST_USER }), ...authOverrides };
   render(<App services={createTestServices({ auth })} />);
-  fireEvent.press(await screen.findByRole('button', { name: 'Continue with Google' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Continue with Google' }));
 }
 
 test('lands on Farms after sign-in', async () => {
