@@ -8,7 +8,7 @@ import { useOverlays } from './useOverlays';
  * Asks before the screen closes while `hasChanges` is true, and awaits `onDiscard` on a yes. Returns
  * `allowLeaving`, to be called after a save and before navigating away.
  */
-export function useDiscardGuard(hasChanges, { title, message, onDiscard } = {}) {
+export function useDiscardGuard(hasChanges, { title, message, cancelLabel, onDiscard } = {}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { requestConfirmation } = useOverlays();
@@ -21,7 +21,7 @@ export function useDiscardGuard(hasChanges, { title, message, onDiscard } = {}) 
         title: title ?? t('common.discard.title'),
         message: message ?? t('common.discard.message'),
         confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
+        cancelLabel: cancelLabel ?? t('common.discard.cancel'),
       });
       if (!isConfirmed) return;
       await onDiscard?.()?.catch(showError);
