@@ -36,8 +36,11 @@ function sortByProbability(predictions) {
 function findPrecisionThreshold(predictions, precision) {
   let threshold = UNREACHABLE;
   let correctCount = 0;
-  sortByProbability(predictions).forEach(({ predicted, label, probability }, index) => {
+  const sorted = sortByProbability(predictions);
+  sorted.forEach(({ predicted, label, probability }, index) => {
     if (predicted === label) correctCount += 1;
+    // A threshold admits all predictions of equal probability.
+    if (sorted[index + 1]?.probability === probability) return;
     const count = index + 1;
     if (count >= MIN_BAND_SIZE && correctCount / count >= precision) threshold = probability;
   });
@@ -65,13 +68,8 @@ function fitThresholds(predictions) {
     admitted.filter(({ isMediumOnly }) => !isMediumOnly),
     HIGH_PRECISION,
   );
-  const medium = Math.min(
-    high,
-    findPrecisionThreshold(
-      admitted.filter(({ isMediumOnly, probability }) => isMediumOnly || probability < high),
-      MEDIUM_PRECISION,
-    ),
-  );
+  const belowHigh = admitted.filter((entry) => entry.isMediumOnly || entry.probability < high);
+  const medium = Math.min(high, findPrecisionThreshold(belowHigh, MEDIUM_PRECISION));
   return { high, medium, healthy: Math.max(minHealthy, medium) };
 }
 
