@@ -4,6 +4,8 @@ import { createSession } from './createSession';
 import { getRetryDelayMs, resumeAfterReconnection } from './retryPolicy';
 import { startPusher } from './startPusher';
 
+// Covers the handshakes and three round trips on a 2G link.
+const CONNECT_TIMEOUT_MS = 60_000;
 const FIRST_RECONNECT_DELAY_MS = 2_000;
 const MAX_RECONNECT_DELAY_MS = 60_000;
 
@@ -47,9 +49,13 @@ export function createConnection(context) {
 
   function handleSessionFailure(failedSession, error) {
     if (failedSession.isClosed()) return;
+    // A slow link can need longer than one attempt to open the SDK's streams, so a failure to
+    // connect leaves them alone. Only streams that once worked are replaced.
+    const keepsStreams = !isReady;
     close();
     if (isConnectionFailure(error.kind)) replica.setSyncStatus({ isOnline: false });
-    reconnectTimer = setTimeout(open, getReconnectDelayMs(error, failureCount));
+    const delayMs = getReconnectDelayMs(error, failureCount);
+    reconnectTimer = setTimeout(() => startSession({ keepsStreams }), delayMs);
     failureCount += 1;
     onError(error);
   }
@@ -59,10 +65,10 @@ export function createConnection(context) {
     onError(error);
   }
 
-  async function runSession(newSession) {
-    await newSession.call(() => database.reconnect());
+  async function runSession(newSession, keepsStreams) {
+    if (!keepsStreams) await newSession.call(() => database.reconnect());
     // Writes are delivered in order, so this one also flushes any that timed out earlier.
-    const serverTime = await newSession.call(() => database.ensureUser(user));
+    const serverTime = await newSession.call(() => database.ensureUser(user), CONNECT_TIMEOUT_MS);
     replica.setSyncStatus({ isOnline: true, isSyncing: true });
     await puller.pullAll(newSession, serverTime);
     await recordSyncTime();
@@ -84,15 +90,15 @@ export function createConnection(context) {
     });
   }
 
-  /** Starts a session now, unless one is running. */
-  function open() {
-    if (session) return;
+  function startSession({ keepsStreams }) {
     clearTimeout(reconnectTimer);
     const newSession = createSession();
     session = newSession;
     replica.setSyncStatus({ isSyncing: replica.store.getState().sync.isOnline });
     newSession.trackTask(
-      runSession(newSession).catch((error) => handleSessionFailure(newSession, error)),
+      runSession(newSession, keepsStreams).catch((error) =>
+        handleSessionFailure(newSession, error),
+      ),
     );
   }
 
@@ -108,10 +114,10 @@ export function createConnection(context) {
   }
 
   /** Starts a session now, or checks with one read that the running one still reaches the server. */
-  function verify() {
-    if (!session) open();
+  function open() {
+    if (!session) startSession({ keepsStreams: false });
     else if (isReady && !isProbing) session.trackTask(probeSession(session));
   }
 
-  return { open, verify, close };
+  return { open, close };
 }

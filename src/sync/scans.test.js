@@ -63,6 +63,28 @@ describe('uploading', () => {
     expect(phone.mediaStore.put).toHaveBeenCalledTimes(1);
   });
 
+  test('uploads one photo at a time after an interrupted upload', async () => {
+    phone.mediaStore.put.mockImplementation(neverSettle);
+    await submitScan({ photoCount: 3 });
+    await phone.setIsOnline(false);
+    phone.mediaStore.put.mockClear();
+
+    await phone.setIsOnline(true);
+
+    expect(phone.mediaStore.put).toHaveBeenCalledTimes(1);
+  });
+
+  test('returns to parallel uploads after a fast one', async () => {
+    phone.mediaStore.put.mockImplementationOnce(rejectWith('timeout'));
+    await submitScan();
+    await advanceTime(30 * SECOND_MS);
+    phone.mediaStore.put.mockClear().mockImplementation(neverSettle);
+
+    await submitScan({ photoCount: 3 });
+
+    expect(phone.mediaStore.put).toHaveBeenCalledTimes(3);
+  });
+
   test('stays uploading, and off the server, while a photo is not stored', async () => {
     phone.mediaStore.put.mockImplementationOnce(rejectWith('server_error'));
     const id = await submitScan({ photoCount: 3 });

@@ -29,6 +29,8 @@ async function removeOldPhotos({ replica, photoFiles }) {
 
 /** Removes those of `fileNames` that neither a scan nor the capture draft refers to. */
 async function removeOrphanFiles({ replica, photoFiles }, fileNames) {
+  // The photos of an unreadable scan cannot be told from orphans.
+  if (replica.unreadableRecords.some(({ collection }) => collection === 'scans')) return;
   await replica.waitForWrites();
   const { scans, drafts } = replica.store.getState();
   const photos = [...scans.values()].flatMap((scan) => scan.photos);

@@ -53,6 +53,17 @@ test('removes files that no scan or draft refers to', async () => {
   expect(await listFilesAfterCleanup()).toEqual([]);
 });
 
+test('keeps the files of a scan whose stored value is unreadable', async () => {
+  const { id } = await phone.addScan();
+  await phone.stop();
+  await phone.storage.setItem(`users/user-1/v1/scans/${id}`, '{');
+  const { storage, photoFiles } = phone;
+
+  phone = await createFakeBackend().startPhone({ storage, photoFiles });
+
+  expect(await listFilesAfterCleanup()).toHaveLength(2);
+});
+
 test('keeps the files of the capture draft', async () => {
   await phone.actions.saveDraft('capture', { scanId: 'scan-1', photos: [phone.addPhoto()] });
 

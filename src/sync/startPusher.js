@@ -5,6 +5,7 @@ import { planOperations } from './planOperations';
 import { getRetryDelayMs, recordFailedAttempt } from './retryPolicy';
 
 const ANALYSIS_TIMEOUT_MS = 2 * 60_000;
+const FAST_UPLOAD_MS = 15_000;
 
 /**
  * Works through the queue until `session` closes. `onFailure(error)` receives each error that
@@ -20,14 +21,19 @@ export function startPusher(context) {
   let cancelRetryTimer = () => {};
   let isPlanScheduled = false;
   let hasSucceeded = false;
-  // After a timeout, photos go one at a time, so that each has the whole link.
-  let isLinkSlow = false;
+  // After a timeout or an interrupted upload, photos go one at a time: on a weak link, one photo
+  // finishes where six in parallel would all be lost. A fast upload ends this.
+  let isLinkSlow = [...store.getState().scans.values()].some((scan) => scan.status === 'uploading');
   const operations = createOperations({ ...context, isLinkSlow: () => isLinkSlow });
 
   async function runOperation(entry) {
     const { entity, entityId } = entry.item;
+    const name = getOperationName(entry);
+    const startedAt = clock.now();
     try {
-      await operations[getOperationName(entry)](entry);
+      await operations[name](entry);
+      if (name === 'requestAnalysis' && clock.now() - startedAt < FAST_UPLOAD_MS)
+        isLinkSlow = false;
     } catch (error) {
       // The rules also refuse a write that the server's copy has overtaken or already holds.
       if (error.kind === 'permission_denied') await puller.pullRecord(session, entity, entityId);

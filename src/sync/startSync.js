@@ -44,7 +44,7 @@ export function startSync({ store, network, appState, onError, onAccessDenied, .
     const hasChanged = isOnline !== isNetworkOnline;
     isNetworkOnline = isOnline;
     if (hasChanged) replica.setSyncStatus({ isOnline });
-    if (isOnline) connection.verify();
+    if (isOnline) connection.open();
     else connection.close();
     scheduleNetworkPoll();
   }

@@ -119,6 +119,17 @@ describe('connectivity', () => {
     expect(phone.getScan(id).status).toBe('failed');
   });
 
+  test("resets the SDK's streams when the network returns, but not on each retry", async () => {
+    await phone.setIsOnline(false);
+    phone.database.reconnect.mockClear();
+    phone.database.ensureUser.mockImplementation(rejectWith('no_connection'));
+
+    await phone.setIsOnline(true);
+    await advanceTime(10 * MINUTE_MS);
+
+    expect(phone.database.reconnect).toHaveBeenCalledTimes(1);
+  });
+
   test('listens again after a listener fails', async () => {
     const [, , , failListener] = phone.database.subscribe.mock.calls[0];
     await rejectWith('server_error')().catch(failListener);

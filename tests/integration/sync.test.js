@@ -4,13 +4,13 @@ import { disableNetwork } from 'firebase/firestore';
 import { getFunctionUrl } from '../../dev/emulatorConfig';
 import { clearUserData } from '../../src/store/clearUserData';
 import { countPending } from '../../src/store/pending';
-import { drawScanPhotos, startEmulatorPhone } from '../support/emulatorPhone';
+import { loadScanPhotos, startEmulatorPhone } from '../support/emulatorPhone';
 
 let photoBytes;
 let phones = [];
 
 beforeAll(async () => {
-  photoBytes = await drawScanPhotos();
+  photoBytes = await loadScanPhotos();
 });
 
 afterEach(async () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { COLLECTIONS } from '../../src/store/records';
 import { advanceTime, DAY_MS, MINUTE_MS } from '../support/fakeBackend';

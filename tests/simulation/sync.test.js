@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createFakeDatabase } from '../../dev/fakes/fakeDatabase';
 import { createMemoryPhotoFiles } from '../../dev/fakes/memoryPhotoFiles';

@@ -4,13 +4,13 @@ import sharp from 'sharp';
 import { createFakeNetwork } from '../../dev/fakes/fakeNetwork';
 import { createDatabase } from '../../src/services/database';
 import { createMediaStore } from '../../src/services/mediaStore';
-import { drawLeafPhoto } from '../e2e/support/photos';
+import { loadPhoto } from '../e2e/support/photos';
 import { createEmulatorClient } from './emulatorClient';
 import { startTestPhone } from './testPhone';
 
 /** Returns three different JPEGs of 1,600 px, the size that the camera screen produces. */
-export async function drawScanPhotos() {
-  const leaf = await drawLeafPhoto();
+export async function loadScanPhotos() {
+  const leaf = await loadPhoto('maize_leaf_blight');
   return Promise.all(
     [0, 90, 180].map((angle) =>
       sharp(leaf).rotate(angle).resize(1600, 1600).jpeg({ quality: 80 }).toBuffer(),
