@@ -27,6 +27,8 @@ export const colors = {
   mapBackground: '#3F5B38',
   mapFill: '#4ADE80',
   mapPosition: '#2563EB',
+  mapError: '#DC2626',
+  mapHint: 'rgba(17, 24, 39, 0.78)',
   sun: '#D97706',
 };
 
