@@ -7,12 +7,17 @@ import { drawLeafPhoto } from './photos';
 process.env.METADATA_SERVER_DETECTION = 'none';
 process.env.FIRESTORE_EMULATOR_HOST = `${emulators.firestore.host}:${emulators.firestore.port}`;
 
+/** Returns the emulator's database, without the security rules. */
+export function getAdminFirestore() {
+  return getFirestore(getApps()[0] ?? initializeApp({ projectId: PROJECT_ID }));
+}
+
 /**
  * Writes records from tests/support/factories.js to the account `userId`, as another phone would
  * have. A scan's photo shows its `jpeg` buffer, by default the drawn leaf.
  */
 export async function seedAccount(userId, { farms = [], fields = [], scans = [], notes = [] }) {
-  const firestore = getFirestore(getApps()[0] ?? initializeApp({ projectId: PROJECT_ID }));
+  const firestore = getAdminFirestore();
   const photoRepository = createPhotoRepository(firestore);
   const leafPhoto = await drawLeafPhoto();
 
