@@ -12,12 +12,24 @@ function getUtcDate() {
   return new Date().toISOString().slice(0, 10);
 }
 
+function splitIntoChunks(bytes) {
+  const chunkCount = Math.ceil(bytes.length / CHUNK_BYTES);
+  return Array.from({ length: chunkCount }, (_, index) => ({
+    chunkCount,
+    bytes: bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES),
+  }));
+}
+
+function createMissingPhotoError(remoteId) {
+  return new RequestError('missing_photo', `Photo not found: remoteId=${remoteId}`);
+}
+
 /**
  * Stores photos in server-only Firestore documents:
  *
  *   media/{userId}                                   { uploadCounts: { [UTC date]: count } }
  *   media/{userId}/photos/{remoteId}                 { scanId, digest, secret, chunkCount, unconfirmedSince }
- *   media/{userId}/photos/{remoteId}/chunks/{index}  { bytes }
+ *   media/{userId}/photos/{remoteId}/chunks/{index}  { chunkCount, bytes }
  *
  * Every method resolves a `remoteId` under the given `userId` only.
  */
@@ -32,43 +44,52 @@ function createPhotoRepository(firestore) {
     );
   }
 
-  function writePhoto({ photoRef, media, scanId, digest, bytes }) {
-    const batch = firestore.batch();
-    const chunkCount = Math.ceil(bytes.length / CHUNK_BYTES);
-    batch.create(photoRef, {
-      scanId,
-      digest,
-      chunkCount,
-      secret: randomBytes(32),
-      unconfirmedSince: Date.now(),
-    });
-    for (let index = 0; index < chunkCount; index += 1) {
-      const chunk = bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES);
-      batch.set(getChunkRef(photoRef, index), { bytes: chunk });
-    }
+  function createPhoto({ photoRef, media, scanId, digest, chunks }) {
     const earlierDates = Object.keys(media.get('uploadCounts') ?? {});
     const uploadCounts = {
       ...Object.fromEntries(earlierDates.map((date) => [date, FieldValue.delete()])),
       [getUtcDate()]: FieldValue.increment(1),
     };
-    batch.set(media.ref, { uploadCounts }, { merge: true });
-    return batch.commit();
+    return firestore
+      .batch()
+      .create(photoRef, {
+        scanId,
+        digest,
+        chunkCount: chunks.length,
+        secret: randomBytes(32),
+        unconfirmedSince: Date.now(),
+      })
+      .set(getChunkRef(photoRef, 0), chunks[0])
+      .set(media.ref, { uploadCounts }, { merge: true })
+      .commit();
+  }
+
+  // One commit per chunk keeps each request below gRPC's default limit of 4 MiB. The update fails
+  // for a photo that was removed meanwhile, so no chunk outlives its photo.
+  async function writeRemainingChunks(photoRef, chunks) {
+    for (let index = 1; index < chunks.length; index += 1) {
+      await firestore
+        .batch()
+        .update(photoRef, { chunkCount: chunks.length })
+        .set(getChunkRef(photoRef, index), chunks[index])
+        .commit();
+    }
   }
 
   /**
-   * Stores `bytes` and returns the `remoteId`. The same bytes for the same scan are stored once.
+   * Resolves to the photo document for `digest`, which it creates with the first chunk if needed.
    * It uses no transaction, so that one user's concurrent uploads do not wait for each other's
    * locks; the daily count can therefore exceed its limit by the uploads in progress.
    */
-  async function save(userId, scanId, bytes) {
-    const digest = createHash('sha256').update(bytes).digest('hex');
+  async function findOrCreatePhoto(upload) {
+    const { userId, scanId, digest } = upload;
     const [media, ...photos] = await firestore.getAll(
       getMediaRef(userId),
       ...getScanPhotoRefs(userId, scanId),
     );
 
     const storedPhoto = photos.find((photo) => photo.get('digest') === digest);
-    if (storedPhoto) return storedPhoto.id;
+    if (storedPhoto) return storedPhoto.ref;
 
     const photoRef = photos.find((photo) => !photo.exists)?.ref;
     if (!photoRef) {
@@ -80,24 +101,29 @@ function createPhotoRepository(firestore) {
     }
 
     try {
-      await writePhoto({ photoRef, media, scanId, digest, bytes });
-      return photoRef.id;
+      await createPhoto({ ...upload, photoRef, media });
+      return photoRef;
     } catch (error) {
       // A concurrent upload took this photo index.
-      if (error.code === GrpcStatus.ALREADY_EXISTS) return save(userId, scanId, bytes);
+      if (error.code === GrpcStatus.ALREADY_EXISTS) return findOrCreatePhoto(upload);
       throw error;
     }
   }
 
-  function createMissingPhotoError(remoteId) {
-    return new RequestError('missing_photo', `Photo not found: remoteId=${remoteId}`);
+  /** Stores `bytes` and resolves to the `remoteId`. One scan stores the same bytes once. */
+  async function save(userId, scanId, bytes) {
+    const digest = createHash('sha256').update(bytes).digest('hex');
+    const chunks = splitIntoChunks(bytes);
+    const photoRef = await findOrCreatePhoto({ userId, scanId, digest, chunks });
+    await writeRemainingChunks(photoRef, chunks);
+    return photoRef.id;
   }
 
   async function read(userId, remoteId) {
     if (getRemoteIdOwner(remoteId) !== userId) throw createMissingPhotoError(remoteId);
     // Results are in id order, which is numeric order for the at most 6 chunks of a photo.
     const chunks = await getPhotoRef(userId, remoteId).collection('chunks').get();
-    if (chunks.empty) throw createMissingPhotoError(remoteId);
+    if (chunks.size !== chunks.docs[0]?.get('chunkCount')) throw createMissingPhotoError(remoteId);
     return Buffer.concat(chunks.docs.map((chunk) => chunk.get('bytes')));
   }
 
