@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '../constants/theme';
@@ -17,25 +17,27 @@ import { NoteDueTag } from './NoteDueTag';
 import { ScanPhoto } from './ScanPhoto';
 import { Touchable } from './Touchable';
 
-const APPEARANCES = {
-  open: { icon: 'ellipse-outline', iconColor: colors.textSecondary, textColor: colors.text },
-  overdue: { icon: 'ellipse-outline', iconColor: colors.danger, textColor: colors.danger },
-  done: { icon: 'checkmark-circle', iconColor: colors.accent, textColor: colors.textSecondary },
-};
+// The checkbox changes before the card moves, so that a double tap cannot hit the next note.
+const MOVE_DELAY_MS = 350;
 
-/** Returns a function that marks a note done or reopens it, and offers to undo that. */
+/** Returns `toggleStatus(note)`, which offers an undo, and the `{ id, status }` about to be saved. */
 function useStatusToggle() {
   const { t } = useTranslation();
   const { setNoteStatus } = useActions();
   const { haptics } = useServices();
   const { showToast } = useOverlays();
   const showError = useErrorToast();
+  const [pendingChange, setPendingChange] = useState(null);
 
-  return async function toggleStatus({ id, status }) {
+  async function toggleStatus({ id, status }) {
+    if (id === pendingChange?.id) return;
     const isCompleting = status === 'open';
+    const change = { id, status: isCompleting ? 'done' : 'open' };
+    setPendingChange(change);
+    if (isCompleting) haptics.playSuccess();
+    await new Promise((resolve) => setTimeout(resolve, MOVE_DELAY_MS));
     try {
-      await setNoteStatus(id, isCompleting ? 'done' : 'open');
-      if (isCompleting) haptics.playSuccess();
+      await setNoteStatus(id, change.status);
       showToast({
         message: t(isCompleting ? 'notes.card.markedDone' : 'notes.card.reopened'),
         action: {
@@ -46,7 +48,10 @@ function useStatusToggle() {
     } catch (error) {
       showError(error);
     }
-  };
+    setPendingChange(null);
+  }
+
+  return { toggleStatus, pendingChange };
 }
 
 /** The note `noteId`. Its checkbox marks it done or reopens it, and the rest opens its form. */
@@ -54,7 +59,7 @@ export const NoteCard = memo(function NoteCard({ noteId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const toggleStatus = useStatusToggle();
+  const { toggleStatus, pendingChange } = useStatusToggle();
   const note = useUserStore((state) => state.notes.get(noteId));
   const scan = useUserStore((state) => state.scans.get(note?.scanId));
   const fieldLabel = useUserStore((state) => selectFieldLabel(state, note?.fieldId));
@@ -62,25 +67,35 @@ export const NoteCard = memo(function NoteCard({ noteId }) {
 
   const isDone = note.status === 'done';
   const isNoteOverdue = isOverdue(note, today);
-  const { icon, iconColor, textColor } = APPEARANCES[isNoteOverdue ? 'overdue' : note.status];
+  const isChecked = (pendingChange?.id === noteId ? pendingChange : note).status === 'done';
 
   return (
     <Card style={[styles.card, isNoteOverdue && styles.overdueCard]}>
       <Touchable
         role="checkbox"
-        aria-checked={isDone}
+        aria-checked={isChecked}
         aria-label={t('notes.card.checkbox', { text: note.text })}
         onPress={() => toggleStatus(note)}
         style={styles.checkbox}
       >
-        <Icon name={icon} size={28} color={iconColor} />
+        {isChecked ? (
+          <Icon name="checkmark-circle" size={28} />
+        ) : (
+          <Icon
+            name="ellipse-outline"
+            size={28}
+            color={isNoteOverdue ? colors.danger : colors.textSecondary}
+          />
+        )}
       </Touchable>
       <Touchable onPress={() => navigation.navigate('NoteForm', { noteId })} style={styles.body}>
         <View style={styles.texts}>
           <AppText
-            color={textColor}
             numberOfLines={isDone ? 2 : 4}
-            style={isDone ? styles.doneText : styles.openText}
+            style={[
+              isDone ? styles.doneText : styles.openText,
+              isNoteOverdue && styles.overdueText,
+            ]}
           >
             {note.text}
           </AppText>
@@ -114,7 +129,8 @@ const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.lg, paddingLeft: 0 },
   texts: { flex: 1, gap: 2 },
   openText: { fontWeight: '500' },
-  doneText: { textDecorationLine: 'line-through' },
+  overdueText: { color: colors.danger },
+  doneText: { color: colors.textSecondary, textDecorationLine: 'line-through' },
   due: { marginTop: 6 },
   photo: { width: 52, height: 52, borderRadius: radius.input },
 });

@@ -8,10 +8,10 @@ import { FieldPickerSheet } from '../../components/FieldPickerSheet';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { OptionSheet } from '../../components/OptionSheet';
+import { OUTCOME_STYLES, STATUS_STYLES } from '../../constants/scanStyles';
 import { colors, spacing, tones } from '../../constants/theme';
 import { useUserStore } from '../../hooks/useUserStore';
 import { compareByName } from '../../utils/text';
-import { OUTCOME_STYLES, STATUS_STYLES } from './scanStyles';
 
 const TILE_SIZE = 44;
 

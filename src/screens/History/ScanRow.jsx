@@ -8,11 +8,11 @@ import { ConfidenceTag } from '../../components/ConfidenceTag';
 import { Icon } from '../../components/Icon';
 import { ScanPhoto } from '../../components/ScanPhoto';
 import { Tag } from '../../components/Tag';
+import { OUTCOME_STYLES, STATUS_STYLES } from '../../constants/scanStyles';
 import { colors, radius, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useUserStore } from '../../hooks/useUserStore';
-import { OUTCOME_STYLES, STATUS_STYLES } from './scanStyles';
 
 function ScanTag({ scan }) {
   const { t } = useTranslation();
@@ -51,7 +51,7 @@ export const ScanRow = memo(function ScanRow({ scan }) {
         <AppText variant="bodyStrong" numberOfLines={2}>
           {getScanTitle(scan)}
         </AppText>
-        <AppText variant="secondary" numberOfLines={2} style={styles.details}>
+        <AppText variant="secondary" style={styles.details}>
           {details}
         </AppText>
         <ScanTag scan={scan} />

@@ -1,9 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { buildFarm, buildField, buildNote } from '../../../tests/support/factories';
 import { renderApp } from '../../../tests/support/renderApp';
 import { colors } from '../../constants/theme';
 
 const NOON = new Date(2027, 0, 10, 12).getTime();
+const SAVE_TIMEOUT_MS = 10_000;
 const DAY_MS = 86_400_000;
 
 function renderNotes(notes, clock = { now: () => NOON }) {
@@ -13,6 +14,13 @@ function renderNotes(notes, clock = { now: () => NOON }) {
 
 const listHeadingsAndNotes = () =>
   screen.getAllByText(/^(Open|Done|Note \w)$/).map((text) => text.props.children);
+
+async function toggleCheckbox() {
+  await userEvent.press(screen.getByRole('checkbox'));
+  await screen.findByRole('button', { name: 'Undo' }, { timeout: SAVE_TIMEOUT_MS });
+}
+
+afterEach(() => jest.useRealTimers());
 
 test('says that there are no notes yet', async () => {
   await renderNotes([]);
@@ -57,21 +65,33 @@ test('turns a note overdue when the app returns to the foreground the next day',
 
 test('moves a note to Done, with haptic feedback', async () => {
   const { services } = await renderNotes([buildNote({ text: 'Note A' })]);
-  await userEvent.press(screen.getByRole('checkbox'));
+  await toggleCheckbox();
   expect(listHeadingsAndNotes()).toEqual(['Done', 'Note A']);
   expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
 });
 
+test('a double tap completes one note', async () => {
+  const { store } = await renderNotes([buildNote({ createdAt: 2 }), buildNote({ createdAt: 1 })]);
+  const tapFirstCheckbox = () =>
+    act(async () => fireEvent.press(screen.getAllByRole('checkbox')[0]));
+  jest.useFakeTimers();
+  await tapFirstCheckbox();
+  await act(() => jest.advanceTimersByTimeAsync(200));
+  await tapFirstCheckbox();
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect([...store.getState().notes.values()].map((note) => note.status)).toEqual(['done', 'open']);
+});
+
 test('undoes marking a note done', async () => {
   await renderNotes([buildNote({ text: 'Note A' })]);
-  await userEvent.press(screen.getByRole('checkbox'));
+  await toggleCheckbox();
   await userEvent.press(screen.getByRole('button', { name: 'Undo' }));
   expect(listHeadingsAndNotes()).toEqual(['Open', 'Note A']);
 });
 
 test('reopens a done note', async () => {
   await renderNotes([buildNote({ text: 'Note A', status: 'done' })]);
-  await userEvent.press(screen.getByRole('checkbox', { checked: true }));
+  await toggleCheckbox();
   expect(listHeadingsAndNotes()).toEqual(['Open', 'Note A']);
 });
 
@@ -79,7 +99,7 @@ test('keeps a note open and says why when the phone is full', async () => {
   const { services } = await renderNotes([buildNote()]);
   jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
   await userEvent.press(screen.getByRole('checkbox'));
-  expect(screen.getByText(/your phone is full/)).toBeOnTheScreen();
+  await screen.findByText(/your phone is full/, {}, { timeout: SAVE_TIMEOUT_MS });
   expect(screen.getByRole('checkbox')).not.toBeChecked();
 });
 

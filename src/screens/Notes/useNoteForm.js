@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -8,6 +7,7 @@ import { useErrorToast } from '../../hooks/useErrorToast';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
+import { useTranslatedForm } from '../../hooks/useTranslatedForm';
 import { useUserStore } from '../../hooks/useUserStore';
 import { createNoteSchema } from './noteSchema';
 
@@ -48,12 +48,12 @@ export function useNoteForm(params) {
   const [newNoteId] = useState(() => createId());
   const [isClosing, setIsClosing] = useState(false);
 
-  const formik = useFormik({
+  const form = useTranslatedForm({
     initialValues,
     validationSchema: createNoteSchema(fields),
     onSubmit: saveNote,
   });
-  const allowLeaving = useDiscardGuard(formik.dirty);
+  const allowLeaving = useDiscardGuard(form.dirty);
 
   /** Closes the form once `write()` succeeds. After a failure the form keeps its input. */
   async function writeAndClose(write, toast) {
@@ -91,15 +91,15 @@ export function useNoteForm(params) {
   function submit() {
     // The keyboard may cover an error.
     Keyboard.dismiss();
-    formik.submitForm();
+    form.submitForm();
   }
 
   return {
-    formik,
+    form,
     submit,
     deleteNote,
     isStored,
-    isBusy: isClosing || formik.isSubmitting,
+    isBusy: isClosing || form.isSubmitting,
     isDeletedElsewhere: Boolean(params.noteId) && !isStored && !isClosing,
   };
 }

@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { colors, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useToday } from '../../hooks/useToday';
 import { useUserStore } from '../../hooks/useUserStore';
 import { COLLECTION_ICONS } from './collectionIcons';
 
@@ -22,12 +23,14 @@ const RECORD_ROUTES = {
 
 function FailedItemRow({ item: { entity, entityId, failureReason }, onOpen }) {
   const { t } = useTranslation();
-  const { getScanTitle } = useFormatters();
+  const { formatDayAndTime, getScanTitle } = useFormatters();
+  const today = useToday();
   const record = useUserStore((state) => state[entity].get(entityId));
 
   function getTitle() {
     if (!record) return t(`settings.sync.deleted.${entity}`);
-    return entity === 'scans' ? getScanTitle(record) : (record.name ?? record.text);
+    if (entity !== 'scans') return record.name ?? record.text;
+    return `${getScanTitle(record)} · ${formatDayAndTime(record.capturedAt, today)}`;
   }
 
   return (
