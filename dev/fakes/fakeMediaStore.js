@@ -34,7 +34,7 @@ export function createFakeMediaStore({ photoFiles, storedFiles, clock, userId = 
     if (unusedIds.length === 0) {
       throw new Failure('invalid_image', `Scan has no unused photo index: scanId=${scanId}`);
     }
-    storedFiles.files.set(getFileName(unusedIds[0]), bytes);
+    await storedFiles.writeBytes(getFileName(unusedIds[0]), bytes);
     return unusedIds[0];
   }
 

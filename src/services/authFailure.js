@@ -1,6 +1,10 @@
 import { Failure } from '../utils/failures';
 
+// `CommonStatusCodes.NETWORK_ERROR`, with which Google sign-in rejects on Android.
+const GOOGLE_NETWORK_ERROR = '7';
+
 const FAILURE_KIND_BY_CODE = {
+  [GOOGLE_NETWORK_ERROR]: 'no_connection',
   'auth/network-request-failed': 'no_connection',
   'auth/timeout': 'timeout',
   'auth/invalid-refresh-token': 'unauthenticated',
@@ -13,9 +17,8 @@ const FAILURE_KIND_BY_CODE = {
   'functions/unauthenticated': 'unauthenticated',
 };
 
-/** Converts an error of the Firebase Auth or Functions SDK, raised by `operation`, to a Failure. */
+/** Converts an error of Google sign-in, Firebase Auth or a callable function to a Failure. */
 export function toAuthFailure(operation, error) {
-  if (error instanceof Failure) return error;
   const kind = FAILURE_KIND_BY_CODE[error.code] ?? 'server_error';
   return new Failure(kind, `${operation} failed: code=${error.code}`, { cause: error });
 }

@@ -1,22 +1,24 @@
 import * as Sentry from '@sentry/react-native';
 import { Failure, isConnectionFailure } from '../utils/failures';
 
-// Error messages can quote what a user typed or a photo's address, and a `cause` is sent as a
-// further exception. A report therefore keeps each exception's type and stack, and no message.
-function removeUserContent(event, { originalException }) {
-  const { breadcrumbs, extra, logentry, message, request, user, ...safeEvent } = event;
-  const values = event.exception?.values?.map((exception) => ({ ...exception, value: '' }));
-  return {
-    ...safeEvent,
-    exception: values && { values },
-    tags: { ...event.tags, errorCode: originalException?.kind ?? originalException?.code },
-  };
+// The messages of these types name code and ids. Any other can quote stored or typed text.
+const TYPES_WITH_SAFE_MESSAGES = ['Failure', 'ReferenceError', 'TypeError'];
+
+function redactException(exception) {
+  if (TYPES_WITH_SAFE_MESSAGES.includes(exception.type)) return exception;
+  return { ...exception, value: '[redacted]' };
+}
+
+// `extra` holds the properties of a thrown plain object, and `message` a thrown string.
+function removeUserContent(event) {
+  const { breadcrumbs, exception, extra, logentry, message, request, user, ...safeEvent } = event;
+  return { ...safeEvent, exception: { values: exception?.values?.map(redactException) } };
 }
 
 function prepareEvent(event, hint) {
   const error = hint.originalException;
   if (error instanceof Failure && isConnectionFailure(error.kind)) return null;
-  return removeUserContent(event, hint);
+  return removeUserContent(event);
 }
 
 /** Initialises Sentry, which from then on also reports uncaught errors and native crashes. */

@@ -41,6 +41,7 @@ export function createMediaStore({ firebaseAuth, baseUrl, userId, photoFiles }) 
   }
 
   async function getIdToken() {
+    await firebaseAuth.authStateReady();
     const user = firebaseAuth.currentUser;
     // On a shared phone, another user can sign in while this store still has work in progress.
     if (user?.uid !== userId) {

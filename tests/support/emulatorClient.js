@@ -16,12 +16,12 @@ export function buildGoogleIdToken(subject) {
 }
 
 /** Returns a new Firebase client that is connected to the emulators and signed out. */
-export function createSignedOutClient() {
+export function createSignedOutClient({ authPort = emulators.auth.port } = {}) {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, randomUUID());
   const firebaseAuth = initializeAuth(app);
   const firestore = getFirestore(app);
   const functions = getFunctions(app);
-  const authUrl = `http://${emulators.auth.host}:${emulators.auth.port}`;
+  const authUrl = `http://${emulators.auth.host}:${authPort}`;
   connectAuthEmulator(firebaseAuth, authUrl, { disableWarnings: true });
   connectFirestoreEmulator(firestore, emulators.firestore.host, emulators.firestore.port);
   connectFunctionsEmulator(functions, emulators.functions.host, emulators.functions.port);
