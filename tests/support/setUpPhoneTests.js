@@ -17,5 +17,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// The first render of a screen loads its modules, which exceeds the default of 1 s on two cores.
-configure({ asyncUtilTimeout: 15_000 });
+// With a cold cache, the first render of a screen also compiles the modules that it loads.
+configure({ asyncUtilTimeout: 45_000 });
