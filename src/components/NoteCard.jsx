@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '../constants/theme';
 import { useErrorToast } from '../hooks/useErrorToast';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { useOverlays } from '../hooks/useOverlays';
 import { useServices } from '../hooks/useServices';
 import { useToday } from '../hooks/useToday';
@@ -59,6 +60,7 @@ export const NoteCard = memo(function NoteCard({ noteId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
+  const isCompact = useIsCompact();
   const { toggleStatus, pendingChange } = useStatusToggle();
   const note = useUserStore((state) => state.notes.get(noteId));
   const scan = useUserStore((state) => state.scans.get(note?.scanId));
@@ -114,7 +116,7 @@ export const NoteCard = memo(function NoteCard({ noteId }) {
             </View>
           )}
         </View>
-        {scan && (
+        {scan && !isCompact && (
           <ScanPhoto isThumbnail photo={scan.photos[0]} crop={scan.crop} style={styles.photo} />
         )}
       </Touchable>

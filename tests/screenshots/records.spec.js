@@ -26,6 +26,11 @@ async function waitForRowPhotos(app) {
   await waitForPhotos(app, await rows.count());
 }
 
+/** Waits for the one linked scan's photo, which the small phone's note card leaves out. */
+function waitForNotePhoto(app) {
+  return waitForPhotos(app, app.language === 'en' ? 1 : 0);
+}
+
 async function saveSheetScreenshot(app, opener, name) {
   await opener.click();
   await app.saveScreenshot(name);
@@ -109,7 +114,7 @@ test('Notes', async ({ app }) => {
 
   const account = await buildAccount();
   await app.seed(account);
-  await waitForPhotos(app, 1);
+  await waitForNotePhoto(app);
   await app.saveScreenshot('notes-full');
   await app.page.getByRole('checkbox', { name: account.notes[1].text }).click();
   await app.getButton(t('common.undo')).waitFor();
@@ -117,6 +122,7 @@ test('Notes', async ({ app }) => {
   await app.press(t('common.undo'));
 
   await getRow(app, account.notes[0].text).click();
+  await waitForPhotos(app, 1);
   await app.saveScreenshot('note-form-edit');
   await app.press(t('notes.delete.action'));
   await app.saveScreenshot('note-form-delete');
@@ -129,7 +135,7 @@ test('Notes', async ({ app }) => {
   await app.press(t('common.back'));
 
   await app.seed(buildLongTextAccount());
-  await waitForPhotos(app, 1);
+  await waitForNotePhoto(app);
   await app.setDevSettings({ isAirplaneMode: true });
   await app.saveScreenshot('notes-long-text-offline');
 });
