@@ -154,7 +154,7 @@ export function createOperations(context) {
       await session.call(() => database.updateScan(id, { status: 'failed', failureReason }));
     }
     await updateLiveScan(id, (entry) =>
-      entry.record.status === 'failed' ? settleScanEntry({ ...entry, analysisStep: null }) : entry,
+      settleScanEntry(entry.record.status === 'failed' ? { ...entry, analysisStep: null } : entry),
     );
   }
 

@@ -117,8 +117,10 @@ async function runUserCommand(name, context) {
     const isMove = record.fieldId !== stateBefore[collection].get(record.id)?.fieldId;
     history.push({ type: 'save', id: record.id, deviceIndex, collection, record, isMove });
   } catch (error) {
-    // The user was told that the change was not saved.
-    if (error.kind !== 'storage_full') throw error;
+    // In both cases the user is told that the change was not saved. A record outlives its deleted
+    // parent until the pull in progress ends.
+    const isParentDeleted = error.message.startsWith('Record is deleted');
+    if (error.kind !== 'storage_full' && !isParentDeleted) throw error;
   }
 }
 
