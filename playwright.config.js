@@ -27,6 +27,7 @@ module.exports = defineConfig({
     { name: 'e2e', testDir: 'tests/e2e', use: LARGE_PHONE },
     { name: 'en', testDir: 'tests/screenshots', use: { ...LARGE_PHONE, deviceScaleFactor: 2 } },
     { name: 'fr', testDir: 'tests/screenshots', use: { ...SMALL_PHONE, deviceScaleFactor: 2 } },
+    { name: 'bench', testDir: 'benchmarks', testMatch: '*.spec.js', use: LARGE_PHONE },
   ],
   webServer: {
     command: `npx expo start dev --dev-client --no-dev --localhost --port ${METRO_PORT}`,
