@@ -2,17 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 
+const DISEASE_TILE = { icon: 'leaf', tone: 'success' };
+const PEST_TILE = { icon: 'bug', tone: 'warning' };
 const CAUSE_TILES = {
-  fungus: { icon: 'leaf' },
-  water_mould: { icon: 'water', tone: 'info' },
-  bacteria: { icon: 'ellipsis-horizontal-circle', tone: 'info' },
-  virus: { icon: 'medical', tone: 'neutral' },
-  insect: { icon: 'bug', tone: 'warning' },
-  mite: { icon: 'bug', tone: 'warning' },
-  nematode: { icon: 'git-branch', tone: 'warning' },
-  nutrition: { icon: 'nutrition', tone: 'neutral' },
-  environment: { icon: 'partly-sunny', tone: 'neutral' },
-  several: { icon: 'layers', tone: 'neutral' },
+  insect: PEST_TILE,
+  mite: PEST_TILE,
+  nematode: PEST_TILE,
+  nutrition: { icon: 'water', tone: 'info' },
+  environment: { icon: 'partly-sunny', tone: 'info' },
 };
 
 /** A row that opens the guide page of a catalog `condition`. `hasTile` adds its cause's icon. */
@@ -20,7 +17,9 @@ export function ConditionRow({ condition, subtitle = condition.summary, hasTile 
   const navigation = useNavigation();
   return (
     <ListRow
-      leading={hasTile && <IconTile size={44} {...CAUSE_TILES[condition.cause]} />}
+      leading={
+        hasTile && <IconTile size={44} {...(CAUSE_TILES[condition.cause] ?? DISEASE_TILE)} />
+      }
       title={condition.name}
       subtitle={subtitle}
       onPress={() =>

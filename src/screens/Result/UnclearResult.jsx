@@ -33,10 +33,7 @@ export function UnclearResult({ scan }) {
     <>
       <ResultHeading scan={scan} title={t('common.outcomes.unclear')} />
       <StatementCard tile={tile} title={t(`result.unclear.${unclearReason}`)}>
-        <BulletList
-          icon="arrow-forward-circle-outline"
-          lines={getOutcomeAdvice(unclearReason, i18n.language)}
-        />
+        <BulletList icon="bulb-outline" lines={getOutcomeAdvice(unclearReason, i18n.language)} />
         {suggestedCrop && (
           <Button
             icon="swap-horizontal"

@@ -44,6 +44,7 @@ export function ScanScreen({ navigation }) {
   const [isPickingField, setIsPickingField] = useState(false);
 
   const isCameraDenied = permission?.status === 'denied';
+  const isButtonPinned = isCompact || isCameraDenied;
   const startButton = isCameraDenied ? (
     <Button
       variant="secondary"
@@ -59,7 +60,7 @@ export function ScanScreen({ navigation }) {
     <Screen
       title={t('scan.title')}
       subtitle={isCompact ? null : t('scan.subtitle')}
-      footer={isCompact && <View style={styles.footer}>{startButton}</View>}
+      footer={isButtonPinned && <View style={styles.footer}>{startButton}</View>}
     >
       {isCameraDenied && (
         <CameraPermissionCard permission={permission} onRequest={requestPermission} />
@@ -92,7 +93,7 @@ export function ScanScreen({ navigation }) {
         )}
       </Section>
       <View style={styles.actions}>
-        {!isCompact && startButton}
+        {!isButtonPinned && startButton}
         <Button
           variant="link"
           icon="book-outline"
