@@ -79,6 +79,7 @@ test.each([
     'a BOM and CRLF',
     '\uFEFFfile\tcrop\tpart\r\nspots.jpg\tmaize\tleaf\r\ndark.jpg\tcocoa\tpod\r\n',
   ],
+  ['mixed line endings', 'file\tcrop\tpart\r\nspots.jpg\tmaize\tleaf\ndark.jpg\tcocoa\tpod\r\n'],
   ['blank rows', '\nfile\tcrop\tpart\n\nspots.jpg\tmaize\tleaf\n\t\t\ndark.jpg\tcocoa\tpod'],
   ['capitals and spaces', 'File\tCrop \tPart\nspots.jpg\t Maize\tLEAF\ndark.jpg \tCocoa\tPod\n'],
   ['other columns', 'part\tid\tcrop\tfile\nleaf\t1\tmaize\tspots.jpg\npod\t2\tcocoa\tdark.jpg\n'],

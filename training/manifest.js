@@ -10,7 +10,9 @@ const REQUIRED_COLUMNS = ['file', 'crop', 'part'];
  * non-blank row, with `filePath` resolved against the manifest's directory.
  */
 function readManifest(manifestPath) {
-  const { data, errors, meta } = Papa.parse(fs.readFileSync(manifestPath, 'utf8'), {
+  // Papa Parse assumes one kind of line ending, and would merge the rows that have another.
+  const text = fs.readFileSync(manifestPath, 'utf8').replace(/\r\n?/g, '\n');
+  const { data, errors, meta } = Papa.parse(text, {
     delimiter: '\t',
     header: true,
     skipEmptyLines: 'greedy',
