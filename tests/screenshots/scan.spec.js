@@ -100,7 +100,6 @@ test('the Scan tab and the guide', async ({ app }) => {
   await app.getText('North maize').click();
   await app.saveScreenshot('scan-field');
   await chooseSubject(app, { crop: 'pepper', part: 'pod' });
-  await app.page.getByRole('alert').scrollIntoViewIfNeeded();
   await app.saveScreenshot('scan-unsupported-part');
 
   await app.press(t('guide.titles.pepper'));

@@ -53,6 +53,7 @@ export function GuideScreen({ navigation, route }) {
             label={value ? t(`common.parts.${value}`, { context: crop }) : t('guide.allParts')}
             isSelected={value === part}
             onPress={() => setPart(value)}
+            style={styles.part}
           />
         ))}
       </View>
@@ -71,5 +72,6 @@ export function GuideScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   cropTile: { marginHorizontal: spacing.md },
-  parts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  part: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
 });

@@ -44,9 +44,9 @@ export function ResultLayout({ scan, onBack, onDelete, onScanAnother, pinnedActi
         {isBarSolid ? (
           <>
             <AppText
-              variant="section"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
+              variant="bodyStrong"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.2}
               style={styles.barTitle}
             >
               {getScanTitle(scan)}
@@ -103,7 +103,6 @@ const styles = StyleSheet.create({
     zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
@@ -121,7 +120,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     marginLeft: 'auto',
-    marginRight: spacing.xs,
+    marginRight: spacing.sm,
     paddingHorizontal: spacing.md + 2,
     borderRadius: radius.pill,
     backgroundColor: colors.scrim,

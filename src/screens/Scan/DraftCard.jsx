@@ -45,7 +45,7 @@ export function DraftCard() {
       <View style={styles.actions}>
         <Button
           variant="neutral"
-          label={t('scan.draft.discard')}
+          label={t('common.discard.confirm')}
           onPress={() => runTask(confirmDiscard)}
           style={styles.action}
         />

@@ -45,6 +45,7 @@ export function ScanScreen({ navigation }) {
 
   const isCameraDenied = permission?.status === 'denied';
   const isButtonPinned = isCompact || isCameraDenied;
+  const isPartUnsupported = getAnalysedPart(crop, part) === null;
   const startButton = isCameraDenied ? (
     <Button
       variant="secondary"
@@ -56,11 +57,19 @@ export function ScanScreen({ navigation }) {
     <Button icon="camera" label={t('scan.openCamera')} onPress={() => openCamera(subject)} />
   );
 
+  // The warning stays with the button, so that it cannot be scrolled out of sight.
+  const footer = (
+    <View style={styles.footer}>
+      {isPartUnsupported && <Notice role="alert" text={t('scan.unsupportedPartShort')} />}
+      {startButton}
+    </View>
+  );
+
   return (
     <Screen
       title={t('scan.title')}
       subtitle={isCompact ? null : t('scan.subtitle')}
-      footer={isButtonPinned && <View style={styles.footer}>{startButton}</View>}
+      footer={isButtonPinned && footer}
     >
       {isCameraDenied && (
         <CameraPermissionCard permission={permission} onRequest={requestPermission} />
@@ -85,7 +94,7 @@ export function ScanScreen({ navigation }) {
           value={part}
           onChange={selectPart}
         />
-        {getAnalysedPart(crop, part) === null && (
+        {isPartUnsupported && !isButtonPinned && (
           <Notice
             role="alert"
             text={t('scan.unsupportedPart', { subject: getScanSubject(subject) })}
@@ -116,6 +125,6 @@ export function ScanScreen({ navigation }) {
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   actions: { gap: spacing.xs, marginTop: spacing.xs },
-  // Clears the tab bar's raised Scan button.
-  footer: { paddingBottom: spacing.md },
+  // The padding clears the tab bar's raised Scan button.
+  footer: { gap: spacing.sm, paddingBottom: spacing.md },
 });
