@@ -11,9 +11,9 @@ const { handleMediaRequest } = require('./media/handleMediaRequest');
 
 // docs/deployment.md gives the measurements behind these values.
 const ANALYSIS_OPTIONS = {
-  memory: '2GiB',
+  memory: '1GiB',
   cpu: 2,
-  concurrency: 8,
+  concurrency: 4,
   timeoutSeconds: 110,
   maxInstances: 20,
 };
@@ -57,4 +57,4 @@ function createFunctions({ photoRepository, engines }) {
   };
 }
 
-module.exports = { createFunctions };
+module.exports = { ANALYSIS_OPTIONS, MEDIA_OPTIONS, createFunctions };

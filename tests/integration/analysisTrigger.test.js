@@ -104,6 +104,12 @@ describe('a result', () => {
     expect((await readScan()).guidance).toContain(doNow[0]);
   });
 
+  test('has the reasons to get help under their heading', async () => {
+    await analyseScan.run(await createScan());
+    const { getHelp } = getCondition('maize', 'leaf_blight', 'en');
+    expect((await readScan()).guidance).toContain(`When to get help:\n${getHelp[0]}`);
+  });
+
   test.each([
     ['healthy', { outcome: 'healthy', findings: [] }],
     ['low_confidence', { outcome: 'unclear', unclearReason: 'low_confidence' }],

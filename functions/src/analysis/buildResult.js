@@ -20,7 +20,8 @@ function buildFinding(scan, { rank, conditionKey, band }) {
 function getGuidanceLines(crop, { outcome, unclearReason, findings }) {
   if (outcome !== 'diseased') return getOutcomeAdvice(unclearReason ?? outcome, STORED_LANGUAGE);
   const { doNow, prevent, getHelp } = getCondition(crop, findings[0].conditionKey, STORED_LANGUAGE);
-  return [...doNow, ...prevent, ...getHelp];
+  // Without its heading, a `getHelp` line reads as an observation, not as a condition.
+  return ['Do now:', ...doNow, 'Prevent next season:', ...prevent, 'When to get help:', ...getHelp];
 }
 
 /** Returns the result fields of the scan document for the engine's `diagnosis`. */
