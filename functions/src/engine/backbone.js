@@ -23,7 +23,11 @@ function toInputTensor(view) {
 
 /** Loads DINOv2. A `threadCount` of 0 lets onnxruntime use every core. */
 async function loadBackbone({ threadCount = 0 } = {}) {
-  const session = await InferenceSession.create(BACKBONE_PATH, { intraOpNumThreads: threadCount });
+  const session = await InferenceSession.create(BACKBONE_PATH, {
+    intraOpNumThreads: threadCount,
+    // Idle threads otherwise busy-wait, which triples a scan's time when cores are shared.
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
+  });
 
   // One view a run: the model quantises activations by the range of the whole batch, so a
   // batched view's embedding would depend on its neighbours.
