@@ -46,14 +46,15 @@ function requirePrerequisites(names) {
 }
 
 /**
- * Runs the shell `command` with the emulators up, and returns its exit code. The Firebase CLI stops
+ * Runs the shell `command` with the emulators up and warm, and returns its exit code. The Firebase CLI stops
  * the emulators when the command ends or on Ctrl-C.
  */
 function runWithEmulators(command, configFile = 'firebase.dev.json') {
   const options = ['--config', configFile, '--project', PROJECT_ID, '--log-verbosity', 'QUIET'];
   // Ctrl-C reaches the whole process group; this process stays until the CLI has cleaned up.
   process.on('SIGINT', () => {});
-  const { status } = spawnSync('firebase', ['emulators:exec', ...options, command], {
+  const script = `node dev/functions/warmUp.js && ${command}`;
+  const { status } = spawnSync('firebase', ['emulators:exec', ...options, script], {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, ...EMULATOR_ENVIRONMENT, ...METRO_ENVIRONMENT },
     stdio: 'inherit',

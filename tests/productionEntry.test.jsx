@@ -20,6 +20,14 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: false }),
   addNetworkStateListener: () => ({ remove() {} }),
 }));
+for (const name of [
+  'RNCDatePicker',
+  'RNCTimePicker',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+]) {
+  NativeModules[name] = {};
+}
 NativeModules.RNGoogleSignin = { getConstants: () => ({}), configure() {}, signOut() {} };
 NativeModules.RNMBXModule.setAccessToken.mockResolvedValue('');
 
@@ -31,6 +39,9 @@ const PERSISTED_AUTH_USER = {
   providerData: [],
   stsTokenManager: { refreshToken: 'refresh', accessToken: 'access', expirationTime: 0 },
 };
+
+// Firebase Auth leaves its request timeout running after a network error.
+jest.useFakeTimers({ advanceTimers: true });
 
 let Root;
 
