@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
     boxShadow: shadows.raised,
   },
-  label: { fontWeight: '700' },
+  label: { flexShrink: 0, fontWeight: '700' },
 });
