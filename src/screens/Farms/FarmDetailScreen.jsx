@@ -93,7 +93,7 @@ export function FarmDetailScreen({ navigation, route }) {
         <FarmFields farm={farm} fields={fields} onAddField={addField} />
       ) : (
         <EmptyState
-          icon="shapes"
+          icon="footsteps"
           title={t('farms.detail.empty.title')}
           message={t('farms.detail.empty.message')}
           action={{ icon: 'add', label: t('farms.detail.empty.action'), onPress: addField }}
@@ -106,11 +106,9 @@ export function FarmDetailScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   sectionHeader: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
     marginVertical: -spacing.sm,
   },
-  sectionTitle: { flexShrink: 1 },
+  sectionTitle: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -30,7 +30,7 @@ export function FarmsScreen({ navigation }) {
   const addFarm = () => navigation.navigate('FarmForm');
 
   if (summaries.length === 0) {
-    // A short screen shows one of the two cards without scrolling, and Scan has its own tab.
+    // On a short screen the main action comes first, so that it needs no scrolling.
     return (
       <Screen title={t('common.tabs.farms')}>
         <FieldDraftCards />

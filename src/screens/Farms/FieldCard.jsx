@@ -4,10 +4,12 @@ import { Card } from '../../components/Card';
 import { CropIcon } from '../../components/CropIcon';
 import { IconTile } from '../../components/IconTile';
 import { spacing } from '../../constants/theme';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { ScanStateTag } from './ScanStateTag';
 
 /** One field of a farm, with the state of its latest scan. */
 export function FieldCard({ field, description, latestScan, onPress }) {
+  const isCompact = useIsCompact();
   return (
     <Card onPress={onPress} style={styles.card}>
       <IconTile>
@@ -18,9 +20,10 @@ export function FieldCard({ field, description, latestScan, onPress }) {
           <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
             {field.name}
           </AppText>
-          <ScanStateTag scan={latestScan} />
+          {!isCompact && <ScanStateTag scan={latestScan} />}
         </View>
         <AppText variant="secondary">{description}</AppText>
+        {isCompact && <ScanStateTag scan={latestScan} style={styles.stackedTag} />}
       </View>
     </Card>
   );
@@ -29,13 +32,7 @@ export function FieldCard({ field, description, latestScan, onPress }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   texts: { flex: 1, gap: 2 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    rowGap: 2,
-  },
-  name: { flexShrink: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
+  stackedTag: { marginTop: spacing.xs },
 });

@@ -8,7 +8,12 @@ import { EditorTopBar } from './EditorTopBar';
 import { getMapMessage, isFindingLand } from './getMapMessage';
 import { MapMessage } from './MapMessage';
 import { MapTools } from './MapTools';
-import { buildOutlineFeatures, buildPositionFeatures, buildTrackFeatures } from './outlineFeatures';
+import {
+  buildOutlineFeatures,
+  buildPositionFeatures,
+  buildShapeFeatures,
+  buildTrackFeatures,
+} from './outlineFeatures';
 import { PointHandles } from './PointHandles';
 
 // The panel's rounded top overlaps the map by its radius.
@@ -27,20 +32,19 @@ export function EditorMap({ editor, onClose }) {
   const barTop = insets.top + spacing.md;
   const messageTop = barTop + barHeight + spacing.sm;
 
-  const outlineFeatures = useMemo(
-    () =>
-      walk.isRecording
-        ? buildTrackFeatures(points, shownOutline)
-        : buildOutlineFeatures(shownOutline),
-    [walk.isRecording, points, shownOutline],
-  );
+  const outlineFeatures = useMemo(() => {
+    if (walk.isRecording) return buildTrackFeatures(points, shownOutline);
+    return isPreview
+      ? buildShapeFeatures(shownOutline)
+      : buildOutlineFeatures(points, shownOutline);
+  }, [walk.isRecording, isPreview, points, shownOutline]);
   const featureGroups = useMemo(
     () => ({ position: buildPositionFeatures(editor.phonePosition), outline: outlineFeatures }),
     [outlineFeatures, editor.phonePosition],
   );
 
   const padding = isPreview
-    ? { top: messageTop + 12, right: 32, bottom: PANEL_OVERLAP + 32, left: 32 }
+    ? { top: messageTop + 4, right: 32, bottom: PANEL_OVERLAP + 16, left: 32 }
     : { top: messageTop + MESSAGE_HEIGHT + 12, right: 80, bottom: TOOLS_BOTTOM, left: 36 };
 
   function handleMapPress(position, { zoom }) {

@@ -24,7 +24,7 @@ export function EditorTopBar({
       {isPreview ? (
         <Button
           variant="white"
-          icon="shapes-outline"
+          icon="create-outline"
           label={t('fields.editOutline')}
           onPress={onEditOutline}
           style={styles.editButton}

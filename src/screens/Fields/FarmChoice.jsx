@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '../../components/FormField';
+import { IconTile } from '../../components/IconTile';
 import { OptionSheet } from '../../components/OptionSheet';
 import { SelectCard } from '../../components/SelectCard';
 import { TextField } from '../../components/TextField';
@@ -14,12 +15,10 @@ export function FarmChoice({ form }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   if (farms.size === 0) {
-    const label = t('fields.form.farmName');
     return (
       <TextField
-        isLabelHidden
-        label={label}
-        placeholder={label}
+        label={t('fields.form.farmName')}
+        placeholder={t('farms.form.namePlaceholder')}
         {...form.getTextProps('farmName')}
       />
     );
@@ -35,9 +34,12 @@ export function FarmChoice({ form }) {
       {isSheetOpen && (
         <OptionSheet
           title={t('fields.form.chooseFarm')}
-          options={[...farms.values()]
-            .sort(compareByName)
-            .map(({ id, name, region }) => ({ value: id, label: name, subtitle: region }))}
+          options={[...farms.values()].sort(compareByName).map(({ id, name, region }) => ({
+            value: id,
+            label: name,
+            subtitle: region,
+            leading: <IconTile size={44} icon="map-outline" />,
+          }))}
           value={form.values.farmId}
           onSelect={(farmId) => form.setFieldValue('farmId', farmId)}
           onClose={() => setIsSheetOpen(false)}

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CROPS } from '../../../functions/shared/crops';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -14,9 +14,20 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { FarmChoice } from './FarmChoice';
 
+const CHIP_GAP = 6;
+const MIN_CHIP_PITCH = 108;
+const CUT_CHIP_FRACTION = 0.4;
 const SELECTED_CHIP_OFFSET = 48;
 
+/** Returns a width at which the screen's edge cuts a chip, which shows that the row scrolls. */
+function getChipWidth(windowWidth) {
+  const rowWidth = windowWidth - spacing.lg;
+  const wholeChipCount = Math.floor(rowWidth / MIN_CHIP_PITCH - CUT_CHIP_FRACTION);
+  return rowWidth / (wholeChipCount + CUT_CHIP_FRACTION) - CHIP_GAP;
+}
+
 function CropChips({ value, onChange }) {
+  const chipWidth = getChipWidth(useWindowDimensions().width);
   const { t } = useTranslation();
   const scrollRef = useRef(null);
   const [initialValue] = useState(value);
@@ -43,6 +54,7 @@ function CropChips({ value, onChange }) {
           label={t(`common.crops.${crop}`)}
           leading={<CropIcon crop={crop} />}
           isSelected={crop === value}
+          style={[styles.chip, { minWidth: chipWidth }]}
           onPress={() => onChange(crop)}
           onLayout={crop === initialValue && crop === value ? revealChip : undefined}
         />
@@ -96,9 +108,9 @@ export function FieldDetails({ form }) {
   return (
     <>
       <TextField
-        isLabelHidden
+        isLabelHidden={!form.canChooseFarm}
         label={nameLabel}
-        placeholder={nameLabel}
+        placeholder={form.canChooseFarm ? undefined : nameLabel}
         {...form.getTextProps('name')}
       />
       {form.canChooseFarm && <FarmChoice form={form} />}
@@ -115,7 +127,13 @@ export function FieldDetails({ form }) {
 
 const styles = StyleSheet.create({
   chipScroller: { marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  chips: { gap: CHIP_GAP, paddingHorizontal: spacing.lg },
+  chip: {
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md,
+  },
   dateRow: {
     flexDirection: 'row',
     alignItems: 'center',

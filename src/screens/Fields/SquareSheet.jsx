@@ -1,10 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
-import { colors } from '../../constants/theme';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { buildSquare } from '../../utils/geometry/boundary';
 import { findAreaProblem } from '../../utils/geometry/outline';
@@ -65,7 +63,11 @@ export function SquareSheet({ unit, onDraw, onClose }) {
         keyboardType="decimal-pad"
         value={text}
         error={errorKey && t(errorKey)}
-        onChangeText={setText}
+        hint={t('fields.square.message')}
+        onChangeText={(newText) => {
+          setText(newText);
+          setErrorKey(null);
+        }}
         onSubmitEditing={() => runTask(drawSquare)}
       />
       <Button
@@ -73,9 +75,6 @@ export function SquareSheet({ unit, onDraw, onClose }) {
         isBusy={isLocating}
         onPress={() => runTask(drawSquare)}
       />
-      <AppText variant="secondary" color={colors.textMuted}>
-        {t('fields.square.message')}
-      </AppText>
     </Sheet>
   );
 }

@@ -20,15 +20,27 @@ const CROSSING_PAINT = { ...buildDotPaint(colors.mapError, 14, 3), fillOpacity: 
 const POSITION_PAINT = buildDotPaint(colors.mapPosition, 7, 3);
 const POSITION_HALO_PAINT = { ...buildDotPaint(colors.mapPosition, 22, 0), fillOpacity: 0.3 };
 
-/** Returns the features of an outline: its area, its edges, its points and any crossings. */
-export function buildOutlineFeatures({ vertices, crossings }) {
+/** Returns the features of an outline's area and edges. */
+export function buildShapeFeatures({ vertices }) {
   const positions = vertices.map((vertex) => vertex.position);
   const closedRing = [...positions, positions[0]];
-  const dotPaint = positions.length > MAX_LARGE_DOT_COUNT ? SMALL_DOT_PAINT : LARGE_DOT_PAINT;
   return [
     ...(positions.length >= 3 ? [buildFillFeature(closedRing, FILL_PAINT)] : []),
     ...(positions.length >= 2 ? [buildLineFeature(closedRing, LINE_PAINT)] : []),
-    ...positions.map((position) => buildDotFeature(position, dotPaint)),
+  ];
+}
+
+/** Returns the features of an editable outline: its shape, its points and any crossings. */
+export function buildOutlineFeatures(points, { vertices, crossings }) {
+  const isDense = vertices.length > MAX_LARGE_DOT_COUNT;
+  function buildVertexFeature({ position, pointIndex }) {
+    const source = points[pointIndex]?.source;
+    const isLarge = source === 'tap' || (source === 'shape' && !isDense);
+    return buildDotFeature(position, isLarge ? LARGE_DOT_PAINT : SMALL_DOT_PAINT);
+  }
+  return [
+    ...buildShapeFeatures({ vertices }),
+    ...vertices.map(buildVertexFeature),
     ...crossings.map((position) => buildDotFeature(position, CROSSING_PAINT)),
   ];
 }

@@ -6,6 +6,8 @@ import { useLocationAccess } from './useLocationAccess';
 
 // About 230 m across a phone's screen, which holds a typical field.
 const POSITION_ZOOM = 17;
+// Any closer, and GPS jitter at the start of a walk would fill the screen.
+const TRACK_ZOOM = 18;
 // Leaves room for a new field beside the existing ones.
 const NEIGHBOURHOOD_ZOOM = 16;
 // West and Central Africa, where most growers of the six crops farm.
@@ -48,6 +50,7 @@ export function useEditorFocus({ points, otherFields }) {
     focus,
     showPosition,
     showPositions: (positions) => setFocus({ positions }),
+    showTrack: (positions) => setFocus({ positions, maxZoom: TRACK_ZOOM }),
     showCamera: (centre, zoom) => setFocus({ centre, zoom }),
   };
 }

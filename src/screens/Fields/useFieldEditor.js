@@ -23,7 +23,8 @@ export function useFieldEditor(initialState) {
   const { t } = useTranslation();
   const { showToast } = useOverlays();
   const showError = useErrorToast();
-  const isCompact = useIsCompact();
+  // A window that shrinks for the keyboard must not hide the form that is being typed in.
+  const [isCompact] = useState(useIsCompact());
   const { ensurePermission, findCurrentFix } = useLocationAccess();
   const [runLocationTask, isLocating] = useExclusiveTask();
 
@@ -59,7 +60,7 @@ export function useFieldEditor(initialState) {
 
   function recordPosition(position) {
     drawing.addWalkedPoint(position);
-    camera.showPositions(isCompleteShape(points) ? [position] : [...listPositions(), position]);
+    camera.showTrack(isCompleteShape(points) ? [position] : [...listPositions(), position]);
   }
 
   function leaveWalkMode() {
@@ -88,7 +89,6 @@ export function useFieldEditor(initialState) {
   /** Returns whether the outline can be saved. Otherwise the map shows why not. */
   function checkOutline() {
     if (!outline.problem) return true;
-    Keyboard.dismiss();
     setWasOutlineRefused(true);
     setIsFormRequested(false);
     if (outline.problem === 'self_crossing') camera.showPositions(listPositions());
@@ -119,7 +119,10 @@ export function useFieldEditor(initialState) {
     finishOutline,
     changeMode: (newMode) => changeMode(newMode).catch(showError),
     showPhonePosition: () => runLocationTask(showPhonePosition),
-    saveField: () => checkOutline() && form.submitForm(),
+    saveField() {
+      Keyboard.dismiss();
+      if (checkOutline()) form.submitForm();
+    },
     openSquareSheet: () => ensurePermission().then(setIsSquareSheetOpen, showError),
     closeSquareSheet: () => setIsSquareSheetOpen(false),
     drawSquare(corners) {

@@ -1,5 +1,5 @@
 import Mapbox from '@rnmapbox/maps';
-import { memo, useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { MAX_ZOOM, MIN_ZOOM } from '../../utils/geometry/viewport';
@@ -42,6 +42,16 @@ function MapboxMapView({ camera, featureGroups, markers, bottomInset, onCameraCh
     cameraRef.current?.setCamera(toCameraStop(camera));
   }, [camera]);
 
+  // Mapbox subscribes to its native events again whenever this function changes.
+  const handleCameraChanged = useCallback(
+    ({ properties, gestures }) =>
+      onCameraChange(
+        { centre: properties.center, zoom: properties.zoom },
+        gestures.isGestureActive,
+      ),
+    [onCameraChange],
+  );
+
   return (
     <Mapbox.MapView
       style={StyleSheet.absoluteFill}
@@ -56,12 +66,7 @@ function MapboxMapView({ camera, featureGroups, markers, bottomInset, onCameraCh
       // On Android a SurfaceView ignores rounded corners, and a parent list would take the drags.
       surfaceView={false}
       requestDisallowInterceptTouchEvent
-      onCameraChanged={({ properties, gestures }) =>
-        onCameraChange(
-          { centre: properties.center, zoom: properties.zoom },
-          gestures.isGestureActive,
-        )
-      }
+      onCameraChanged={handleCameraChanged}
       onPress={({ geometry }) => onPress(geometry.coordinates)}
     >
       <Mapbox.Camera

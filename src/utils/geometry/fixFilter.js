@@ -8,8 +8,7 @@ const MAX_FIX_GAP_MS = 10_000;
 
 // The number of consecutive fixes that must agree with each other before one is accepted.
 const RUN_LENGTH_TO_CONTINUE = 2;
-const RUN_LENGTH_TO_START = 3;
-const RUN_LENGTH_TO_RELOCATE = 8;
+const RUN_LENGTH_TO_LOCATE = 8;
 
 /** Returns 'good', 'fair' or 'poor'. A poor fix, which includes an unknown accuracy, is unusable. */
 export function rateAccuracy(accuracyM) {
@@ -25,7 +24,7 @@ function isReachable(startFix, endFix) {
 
 /**
  * Returns `acceptFix(fix)`, to be called with each fix of one recording in order. It is false for a
- * poor fix and for a jump. A jump that the following fixes confirm becomes the new position.
+ * poor fix and for a jump. The first position, and one after a jump, needs a run of agreeing fixes.
  */
 export function createFixFilter() {
   let previousFix = null;
@@ -34,8 +33,8 @@ export function createFixFilter() {
 
   function getRequiredRunLength(fix) {
     const hasRecentFix = acceptedFix && fix.timestamp - acceptedFix.timestamp <= MAX_FIX_GAP_MS;
-    if (!hasRecentFix) return RUN_LENGTH_TO_START;
-    return isReachable(acceptedFix, fix) ? RUN_LENGTH_TO_CONTINUE : RUN_LENGTH_TO_RELOCATE;
+    const continuesTrack = hasRecentFix && isReachable(acceptedFix, fix);
+    return continuesTrack ? RUN_LENGTH_TO_CONTINUE : RUN_LENGTH_TO_LOCATE;
   }
 
   return function acceptFix(fix) {

@@ -1,6 +1,8 @@
 import { buildFix } from '../../../tests/support/testPlane';
 import { createFixFilter, rateAccuracy } from './fixFilter';
 
+const SETTLING_TRACK = [0, 1, 2, 3, 4, 5, 6, 7];
+
 /** Returns which of the fixes, one a second at `x` metres east, are accepted. */
 function filterTrack(eastings) {
   const acceptFix = createFixFilter();
@@ -19,18 +21,18 @@ test.each([
 
 test('drops an inaccurate fix', () => {
   const acceptFix = createFixFilter();
-  [0, 1, 2].forEach((second) => acceptFix(buildFix([second, 0], second)));
-  expect(acceptFix(buildFix([3, 0], 3, 35))).toBe(false);
+  SETTLING_TRACK.forEach((x, second) => acceptFix(buildFix([x, 0], second)));
+  expect(acceptFix(buildFix([8, 0], 8, 35))).toBe(false);
 });
 
-test('drops a wrong first fix', () => {
-  expect(filterTrack([400, 1, 2, 3, 4])).toEqual([3, 4]);
+test('drops wrong first fixes', () => {
+  expect(filterTrack([400, 401, 402, 403, ...SETTLING_TRACK, 8])).toEqual([7, 8]);
 });
 
 test('drops a burst of jumps that report a good accuracy', () => {
-  expect(filterTrack([0, 1, 2, 80, 81, 82, 6, 7, 8])).toEqual([2, 7, 8]);
+  expect(filterTrack([...SETTLING_TRACK, 80, 81, 82, 11, 12, 13])).toEqual([7, 12, 13]);
 });
 
 test('follows a jump that eight fixes confirm', () => {
-  expect(filterTrack([0, 1, 2, 300, 301, 302, 303, 304, 305, 306, 307])).toEqual([2, 307]);
+  expect(filterTrack([...SETTLING_TRACK, ...SETTLING_TRACK.map((x) => x + 300)])).toEqual([7, 307]);
 });

@@ -38,7 +38,8 @@ export function resolveOutline(points) {
     vertex.position ? vertex : { position: plane.unproject(vertex) },
   );
   const crossings = repairedRing.crossings.map(plane.unproject);
-  const areaM2 = getAreaM2(vertices.map((vertex) => vertex.position));
+  // Rounding keeps a square of exactly the minimum area from measuring just below it.
+  const areaM2 = Number(getAreaM2(vertices.map((vertex) => vertex.position)).toFixed(2));
   const problem = crossings.length > 0 ? 'self_crossing' : findAreaProblem(areaM2);
   return { vertices, crossings, areaM2, problem };
 }

@@ -127,6 +127,7 @@ describe('walked points', () => {
         [98, 70],
       ],
     ],
+    ['two full laps', [...buildSquare(100), [0, 1], [99, 1], [99, 99], [1, 99], [0, -5]]],
     ['a second lap', [...buildSquare(100), [0, 0], [99, 1], [99, 99], [1, 99], [1, 20]]],
   ])('repairs a hectare with %s', (_, corners) => {
     const { problem, areaM2 } = resolveWalk(corners);

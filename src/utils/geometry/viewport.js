@@ -6,7 +6,7 @@ import { getBounds, wrapLongitude } from './centre';
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 21;
 
-const MAX_FITTED_ZOOM = 18.5;
+const MAX_FITTED_ZOOM = 20;
 const WORLD_SIZE_AT_ZOOM_0 = 512;
 const EQUATOR_LENGTH_M = 40_075_016.686;
 const SCALE_BAR_STEPS = [5, 2, 1];

@@ -34,11 +34,31 @@ export async function drawSquareField(app, details) {
   await expect(getEditorMap(app)).toBeHidden();
 }
 
-/** Reports each fix (`{ lat, lng, accuracyM }`) to the page's position watcher. */
+/**
+ * Replaces the page's position watcher with one that `reportFixes` drives. Chromium's own override
+ * drops positions that are set in quick succession.
+ */
+export function installPositionWatcher(app) {
+  return app.page.evaluate(() => {
+    globalThis.navigator.geolocation.watchPosition = (listener) => {
+      globalThis.reportPosition = listener;
+      return 1;
+    };
+  });
+}
+
+export function selectWalkMode(app) {
+  return app.page.getByRole('radio', { name: app.t('fields.modes.walk') }).click();
+}
+
+/** Reports each fix (`{ lat, lng, accuracyM, timestamp }`) to the walk's position watcher. */
 export async function reportFixes(app, fixes) {
-  for (const { lat, lng, accuracyM } of fixes) {
-    await app.page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy: accuracyM });
-    // Chromium delivers only the newest of the positions that are set in quick succession.
-    await app.page.waitForTimeout(30);
-  }
+  await app.page.waitForFunction(() => globalThis.reportPosition);
+  await app.page.evaluate(async (pageFixes) => {
+    for (const { lat, lng, accuracyM, timestamp } of pageFixes) {
+      const coords = { latitude: lat, longitude: lng, accuracy: accuracyM };
+      globalThis.reportPosition({ coords, timestamp });
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+  }, fixes);
 }
