@@ -13,6 +13,13 @@ export const CONTENT_PADDING = {
   paddingBottom: spacing.xl + spacing.sm,
 };
 
+/** The bar that is pinned below a screen's content. */
+export function ScreenFooter({ bottomInset, children }) {
+  return (
+    <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{children}</View>
+  );
+}
+
 /**
  * Owns the safe area, the no-signal bar, the header, scrolling and the keyboard. `footer` is pinned
  * below the content. A screen with its own list sets `isScrollable={false}` and gives the list
@@ -39,7 +46,7 @@ export function Screen({ isScrollable = true, scrollRef, footer, children, ...he
         <View style={styles.screen}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
+        <ScreenFooter bottomInset={bottomInset}>{footer}</ScreenFooter>
       ) : (
         <View style={{ height: bottomInset }} />
       )}
