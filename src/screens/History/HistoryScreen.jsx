@@ -9,7 +9,7 @@ import { CONTENT_PADDING, Screen } from '../../components/Screen';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { useUserStore } from '../../hooks/useUserStore';
-import { filterScans, insertDayHeadings, sortScans } from '../../store/selectors/history';
+import { filterEntries, indexScans, listScansByDay } from '../../store/selectors/history';
 import { FilterBar } from './FilterBar';
 import { ScanRow } from './ScanRow';
 import { useHistoryFilters } from './useHistoryFilters';
@@ -22,12 +22,9 @@ export function HistoryScreen({ navigation }) {
   const fields = useUserStore((state) => state.fields);
   const { filters, isFiltered, setFilter, clearFilters } = useHistoryFilters();
 
-  const sortedScans = useMemo(() => sortScans(scans), [scans]);
-  const matches = useMemo(
-    () => filterScans(sortedScans, fields, filters),
-    [sortedScans, fields, filters],
-  );
-  const items = useMemo(() => insertDayHeadings(matches), [matches]);
+  const entries = useMemo(() => indexScans(scans, fields), [scans, fields]);
+  const matches = useMemo(() => filterEntries(entries, filters), [entries, filters]);
+  const items = useMemo(() => listScansByDay(matches), [matches]);
 
   if (scans.size === 0) {
     return (

@@ -72,12 +72,12 @@ test('moves a note to Done, with haptic feedback', async () => {
 
 test('a double tap completes one note', async () => {
   const { store } = await renderNotes([buildNote({ createdAt: 2 }), buildNote({ createdAt: 1 })]);
-  const tapFirstCheckbox = () =>
-    act(async () => fireEvent.press(screen.getAllByRole('checkbox')[0]));
-  jest.useFakeTimers();
-  await tapFirstCheckbox();
+  const tapFirstCheckbox = () => fireEvent.press(screen.getAllByRole('checkbox')[0]);
+  // `act` itself waits on these.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  tapFirstCheckbox();
   await act(() => jest.advanceTimersByTimeAsync(200));
-  await tapFirstCheckbox();
+  tapFirstCheckbox();
   await act(() => jest.advanceTimersByTimeAsync(1000));
   expect([...store.getState().notes.values()].map((note) => note.status)).toEqual(['done', 'open']);
 });

@@ -29,15 +29,17 @@ function FailedItemRow({ item: { entity, entityId, failureReason }, onOpen }) {
 
   function getTitle() {
     if (!record) return t(`settings.sync.deleted.${entity}`);
-    if (entity !== 'scans') return record.name ?? record.text;
-    return `${getScanTitle(record)} · ${formatDayAndTime(record.capturedAt, today)}`;
+    return entity === 'scans' ? getScanTitle(record) : (record.name ?? record.text);
   }
+
+  const time = record?.capturedAt && formatDayAndTime(record.capturedAt, today);
+  const reason = t([`common.failures.${failureReason}`, 'common.failures.unknown']);
 
   return (
     <ListRow
       title={getTitle()}
       titleLineCount={2}
-      subtitle={t([`common.failures.${failureReason}`, 'common.failures.unknown'])}
+      subtitle={time ? `${time} · ${reason}` : reason}
       leading={<IconTile size={40} icon={COLLECTION_ICONS[entity]} tone="danger" />}
       onPress={record && (() => onOpen(RECORD_ROUTES[entity](entityId)))}
     />

@@ -5,28 +5,44 @@ export function sortScans(scans) {
   return [...scans.values()].sort((first, second) => second.capturedAt - first.capturedAt);
 }
 
-/** Returns the scans that match every given filter. A filter that is `null` or absent matches all. */
-export function filterScans(scans, fields, { farmId, fieldId, crop, status, outcome }) {
-  return scans.filter(
-    (scan) =>
-      (!fieldId || scan.fieldId === fieldId) &&
-      (!crop || scan.crop === crop) &&
-      (!status || scan.status === status) &&
-      (!outcome || scan.outcome === outcome) &&
-      (!farmId || fields.get(scan.fieldId)?.farmId === farmId),
+/**
+ * Returns one entry for each scan, newest first, with its local `date` and the values that History
+ * filters by. A change of filters then needs no date arithmetic and no look-up.
+ */
+export function indexScans(scans, fields) {
+  let dayStart = Infinity;
+  let date;
+  return sortScans(scans).map((scan) => {
+    const { capturedAt, crop, status, outcome } = scan;
+    if (capturedAt < dayStart) {
+      dayStart = new Date(capturedAt).setHours(0, 0, 0, 0);
+      date = toDateString(capturedAt);
+    }
+    const field = fields.get(scan.fieldId);
+    return { scan, date, farmId: field?.farmId, fieldId: field?.id, crop, status, outcome };
+  });
+}
+
+/** Returns the `entries` that match every filter. A filter that is `null` or absent matches all. */
+export function filterEntries(entries, { farmId, fieldId, crop, status, outcome }) {
+  return entries.filter(
+    (entry) =>
+      (!farmId || entry.farmId === farmId) &&
+      (!fieldId || entry.fieldId === fieldId) &&
+      (!crop || entry.crop === crop) &&
+      (!status || entry.status === status) &&
+      (!outcome || entry.outcome === outcome),
   );
 }
 
-/** Returns `sortedScans` (newest first) with each local day's `YYYY-MM-DD` before its first scan. */
-export function insertDayHeadings(sortedScans) {
+/** Returns the scans of `entries`, with each day's `YYYY-MM-DD` before its first scan. */
+export function listScansByDay(entries) {
   const items = [];
-  let dayStart = Infinity;
-  for (const scan of sortedScans) {
-    if (scan.capturedAt < dayStart) {
-      dayStart = new Date(scan.capturedAt).setHours(0, 0, 0, 0);
-      items.push(toDateString(scan.capturedAt));
-    }
+  let previousDate;
+  for (const { scan, date } of entries) {
+    if (date !== previousDate) items.push(date);
     items.push(scan);
+    previousDate = date;
   }
   return items;
 }

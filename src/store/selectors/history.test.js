@@ -1,5 +1,5 @@
 import { buildDoneScan, buildField, buildScan } from '../../../tests/support/factories';
-import { filterScans, insertDayHeadings, sortScans } from './history';
+import { filterEntries, indexScans, listScansByDay, sortScans } from './history';
 
 const toMap = (records) => new Map(records.map((record) => [record.id, record]));
 const listIds = (scans) => scans.map((scan) => scan.id);
@@ -9,7 +9,7 @@ test('sorts scans newest first', () => {
   expect(listIds(sortScans(toMap(scans)))).toEqual(['at-3', 'at-2', 'at-1']);
 });
 
-describe('filterScans', () => {
+describe('filterEntries', () => {
   const fields = toMap([
     buildField({ id: 'north', farmId: 'hilltop' }),
     buildField({ id: 'beds', farmId: 'hilltop' }),
@@ -32,7 +32,8 @@ describe('filterScans', () => {
     [{ farmId: 'hilltop', crop: 'maize', status: 'done' }, ['north-diseased']],
     [{ farmId: 'river', outcome: 'diseased' }, []],
   ])('with %j, keeps %j', (filters, expectedIds) => {
-    expect(listIds(filterScans(scans, fields, filters))).toEqual(expectedIds);
+    const matches = filterEntries(indexScans(toMap(scans), fields), filters);
+    expect(matches.map(({ scan }) => scan.id)).toEqual(expectedIds);
   });
 });
 
@@ -41,7 +42,7 @@ test('starts a new day at local midnight', () => {
   const scans = [midnight + 1, midnight, midnight - 1].map((capturedAt) =>
     buildScan({ capturedAt }),
   );
-  expect(insertDayHeadings(scans)).toEqual([
+  expect(listScansByDay(indexScans(toMap(scans), new Map()))).toEqual([
     '2027-01-10',
     scans[0],
     scans[1],
