@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 import { act, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { createEmitter } from '../../dev/fakes/createEmitter';
@@ -14,6 +15,8 @@ import { App } from '../../src/App';
 import { useSessionState } from '../../src/hooks/useSession';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { seedStorage } from './seedStorage';
+
+const TAB_SWITCH_DELAY_MS = 50;
 
 export const TEST_USER = { uid: 'user-1', email: 'farmer@example.com', displayName: 'Test Farmer' };
 
@@ -76,5 +79,7 @@ export async function renderApp({ records = {}, services: overrides, route } = {
   );
   await screen.findAllByRole('tab');
   if (route) await act(async () => navigationRef.navigate(...route));
+  // The tab navigator updates its state on a short timer after it mounts or switches.
+  await act(() => delay(TAB_SWITCH_DELAY_MS));
   return { services, store: reportSession.mock.lastCall[0].store };
 }
