@@ -108,13 +108,13 @@ test('acceptance 8: pod is not offered for cabbage', async ({ app }) => {
 
 test('names the condition of a sample photo taken through the camera', async ({ app }) => {
   test.skip(!hasSamples, 'DATA_DIRECTORY has no samples');
-  await aimCameraAt(app, await loadPhoto('maize_leaf_blight'));
+  await aimCameraAt(app, await loadPhoto('maize_fall_armyworm'));
 
   await submitScan(app, { crop: 'maize', part: 'leaf' });
   await waitForResult(app);
 
   await expect(
-    app.page.getByRole('heading', { name: 'Leaf blight', exact: true }),
+    app.page.getByRole('heading', { name: 'Fall armyworm', exact: true }),
   ).toBeInViewport();
   await expect(getBanner(app)).toBeInViewport({ ratio: 1 });
 });

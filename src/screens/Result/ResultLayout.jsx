@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { LightStatusBar } from '../../components/LightStatusBar';
+import { ScreenFooter } from '../../components/Screen';
 import { Touchable } from '../../components/Touchable';
 import { TreatmentBanner } from '../../components/TreatmentBanner';
 import { colors, MIN_TOUCH_SIZE, radius, spacing } from '../../constants/theme';
@@ -85,10 +86,10 @@ export function ResultLayout({ scan, onBack, onDelete, onScanAnother, pinnedActi
         <PhotoPager scan={scan} height={insets.top + photoHeight} />
         <View style={styles.content}>{children}</View>
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+      <ScreenFooter bottomInset={insets.bottom}>
         <TreatmentBanner />
         {pinnedActions}
-      </View>
+      </ScreenFooter>
     </View>
   );
 }
@@ -132,13 +133,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,
     backgroundColor: colors.page,
-  },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-    backgroundColor: colors.card,
   },
 });

@@ -1,11 +1,8 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { BLOCKED_PERMISSION, createCaptureServices } from '../../../tests/support/captureServices';
 import { buildFarm, buildField, buildScan } from '../../../tests/support/factories';
 import { renderApp } from '../../../tests/support/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
-
-const TAB_SWITCH_DELAY_MS = 50;
 
 const farm = buildFarm();
 const cocoaField = buildField({ farmId: farm.id, name: 'Old cocoa', crop: 'cocoa' });
@@ -20,15 +17,12 @@ const DRAFT = {
 const getRadio = (name) => screen.getByRole('radio', { name });
 const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
-async function openScanTab({ params, scans = [], permission } = {}) {
-  const app = await renderApp({
+function openScanTab({ params, scans = [], permission } = {}) {
+  return renderApp({
     records: { farms: [farm], fields: [cocoaField], scans },
     services: createCaptureServices({ permission }),
     route: ['Tabs', { screen: 'Scan', params }],
   });
-  // The tab navigator updates its state on a short timer after a switch.
-  await act(() => delay(TAB_SWITCH_DELAY_MS));
-  return app;
 }
 
 async function openScanTabWithDraft(options) {
