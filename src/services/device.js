@@ -59,7 +59,13 @@ export const device = {
     playImpact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
     playSuccess: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   },
-  imageCache: { clear: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]) },
+  imageCache: {
+    async findUri(cacheKey) {
+      const path = await Image.getCachePathAsync(cacheKey);
+      return path && `file://${path}`;
+    },
+    clear: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
+  },
   keepAwake: { activate: () => activateKeepAwakeAsync(), deactivate: () => deactivateKeepAwake() },
   links: { openSettings: () => Linking.openSettings(), openUrl: (url) => Linking.openURL(url) },
   speech: {

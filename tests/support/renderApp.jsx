@@ -45,7 +45,7 @@ export function createTestServices(overrides = {}) {
     DatePicker: (props) => <View testID="date-picker" {...props} />,
     getDeviceLanguages: () => ['en'],
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
-    imageCache: { clear: jest.fn() },
+    imageCache: { findUri: async () => null, clear: jest.fn() },
     keepAwake: { activate: jest.fn(async () => {}), deactivate: jest.fn(async () => {}) },
     links: { openSettings: jest.fn(async () => {}), openUrl: jest.fn(async () => {}) },
     location: { getPermission: async () => DENIED, requestPermission: async () => DENIED },
