@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { createFakeNetwork } from '../../../dev/fakes/fakeNetwork';
+import { pressButton } from '../../../tests/support/editorDriver';
 import { buildDoneScan, buildFarm, buildField, buildNote } from '../../../tests/support/factories';
 import { getMapProps, layOutMap, tapCorners } from '../../../tests/support/mapDriver';
 import { renderApp } from '../../../tests/support/renderApp';
@@ -11,8 +12,6 @@ const clock = { now: () => new Date(2027, 0, 10, 12).getTime() };
 const farm = buildFarm();
 const field = buildField({ farmId: farm.id, plantedOn: '2026-11-19' });
 const scan = buildDoneScan({ fieldId: field.id, lat: 7.3804, lng: -1.3595 });
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 async function openFarm({ services, ...records } = {}) {
   const app = await renderApp({
@@ -63,7 +62,7 @@ describe('the fields', () => {
     await pressButton(/North maize/);
     await pressButton(label);
     expect(navigationRef.getCurrentRoute().name).toBe(expectedRoute);
-    expect(screen.getByRole('button', { name: /North maize/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Field, North maize/ })).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '../../../tests/support/editorDriver';
 import { buildDoneScan, buildFarm, buildField, buildNote } from '../../../tests/support/factories';
 import { renderApp } from '../../../tests/support/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -12,8 +13,6 @@ const records = {
   scans: [buildDoneScan({ fieldId: field.id, capturedAt: clock.now() })],
   notes: [buildNote({ fieldId: field.id, dueOn: '2027-01-09' })],
 };
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 describe('the list', () => {
   test('offers a scan without a farm', async () => {

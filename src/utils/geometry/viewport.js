@@ -48,7 +48,8 @@ export function isInViewport({ width, height }, { x, y }) {
 export function fitCamera(positions, { width, height }, padding, maxZoom = MAX_FITTED_ZOOM) {
   const { west, east, south, north } = getBounds(positions);
   const innerWidth = Math.max(1, width - padding.left - padding.right);
-  const innerHeight = Math.max(1, height - padding.top - padding.bottom);
+  // An open keyboard can leave the map less height than its padding.
+  const innerHeight = Math.max(height / 4, height - padding.top - padding.bottom);
   const worldSize = Math.min(
     innerWidth / ((east - west) / 360),
     innerHeight / (toWorldY(south) - toWorldY(north)),

@@ -48,6 +48,14 @@ test.each([
   ]);
 });
 
+test('stays at the scale of a field when the map is shorter than its padding', () => {
+  const positions = [
+    [-1.36, 7.38],
+    [-1.36, 7.381],
+  ];
+  expect(fitCamera(positions, { width: 400, height: 110 }, PADDING).zoom).toBeGreaterThan(14);
+});
+
 test('fits a single position at maxZoom', () => {
   expect(fitCamera([[-1.36, 7.38]], SIZE, PADDING, 17).zoom).toBe(17);
 });
