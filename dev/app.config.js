@@ -8,5 +8,6 @@ module.exports = {
   version,
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'light',
-  extra: { mapboxAccessToken: process.env.MAPBOX_ACCESS_TOKEN ?? '' },
+  // Mapbox refuses to create a map with an empty token. With this placeholder it loads no tiles.
+  extra: { mapboxAccessToken: process.env.MAPBOX_ACCESS_TOKEN ?? 'pk.placeholder' },
 };
