@@ -44,8 +44,9 @@ export function ScanScreen({ navigation }) {
   const [isPickingField, setIsPickingField] = useState(false);
 
   const isCameraDenied = permission?.status === 'denied';
-  const isButtonPinned = isCompact || isCameraDenied;
   const isPartUnsupported = getAnalysedPart(crop, part) === null;
+  // A pinned button could be pressed while the warning about the part is scrolled out of sight.
+  const isButtonPinned = (isCompact || isCameraDenied) && !isPartUnsupported;
   const startButton = isCameraDenied ? (
     <Button
       variant="secondary"
@@ -57,19 +58,11 @@ export function ScanScreen({ navigation }) {
     <Button icon="camera" label={t('scan.openCamera')} onPress={() => openCamera(subject)} />
   );
 
-  // The warning stays with the button, so that it cannot be scrolled out of sight.
-  const footer = (
-    <View style={styles.footer}>
-      {isPartUnsupported && <Notice role="alert" text={t('scan.unsupportedPartShort')} />}
-      {startButton}
-    </View>
-  );
-
   return (
     <Screen
-      title={t('scan.title')}
+      title={t('common.tabs.scan')}
       subtitle={isCompact ? null : t('scan.subtitle')}
-      footer={isButtonPinned && footer}
+      footer={isButtonPinned && <View style={styles.footer}>{startButton}</View>}
     >
       {isCameraDenied && (
         <CameraPermissionCard permission={permission} onRequest={requestPermission} />
@@ -94,7 +87,7 @@ export function ScanScreen({ navigation }) {
           value={part}
           onChange={selectPart}
         />
-        {isPartUnsupported && !isButtonPinned && (
+        {isPartUnsupported && (
           <Notice
             role="alert"
             text={t('scan.unsupportedPart', { subject: getScanSubject(subject) })}
@@ -125,6 +118,6 @@ export function ScanScreen({ navigation }) {
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   actions: { gap: spacing.xs, marginTop: spacing.xs },
-  // The padding clears the tab bar's raised Scan button.
-  footer: { gap: spacing.sm, paddingBottom: spacing.md },
+  // Clears the tab bar's raised Scan button.
+  footer: { paddingBottom: spacing.md },
 });
