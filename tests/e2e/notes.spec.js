@@ -1,7 +1,7 @@
 import { drawSquareField } from './support/fieldEditor';
 import { expect, test } from './support/fixtures';
 import { getScanRows, saveNote, seedScannedField, waitForBackup } from './support/recordSteps';
-import { getAdminFirestore } from './support/seedAccount';
+import { admin } from './support/seedAccount';
 
 const RED = 'rgb(185, 28, 28)';
 const NOTE_TEXT = 'Count plants with patches';
@@ -74,7 +74,7 @@ test('the server accepts the longest note that the form accepts', async ({ app }
   await saveNote(app, text);
   await waitForBackup(app);
 
-  const { docs } = await getAdminFirestore().collection(`users/${app.userId}/notes`).get();
+  const { docs } = await admin.firestore.collection(`users/${app.userId}/notes`).get();
   expect(docs.map((document) => document.get('text'))).toEqual([text]);
 });
 

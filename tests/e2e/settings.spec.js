@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { parseCsv } from '../support/parseCsv';
 import { expect, test } from './support/fixtures';
 import { saveNote, seedScannedField, signOut, waitForBackup } from './support/recordSteps';
-import { getAdminFirestore } from './support/seedAccount';
+import { admin } from './support/seedAccount';
 
 /** On the export sheet, exports the table `title` and returns the rows of the downloaded file. */
 async function downloadTable(app, title) {
@@ -46,7 +46,7 @@ test('a note that is unsent at sign-out is sent after the next sign-in', async (
   await app.signIn(app.login);
   await waitForBackup(app);
 
-  const { docs } = await getAdminFirestore().collection(`users/${app.userId}/notes`).get();
+  const { docs } = await admin.firestore.collection(`users/${app.userId}/notes`).get();
   expect(docs.map((document) => document.get('text'))).toEqual(['Written offline']);
 });
 
@@ -63,8 +63,8 @@ test('deleting the account erases its records and photos from the server and the
 
   await app.getText('Your account was deleted').waitFor({ timeout: 60_000 });
   await expect(app.getButton(app.t('auth.signIn'))).toBeVisible();
-  expect(await getAdminFirestore().doc(`users/${app.userId}`).listCollections()).toEqual([]);
-  expect(await getAdminFirestore().doc(`media/${app.userId}`).listCollections()).toEqual([]);
+  expect(await admin.firestore.doc(`users/${app.userId}`).listCollections()).toEqual([]);
+  expect(await admin.firestore.doc(`media/${app.userId}`).listCollections()).toEqual([]);
   const storageKeys = await page.evaluate(() => Object.keys(localStorage));
   expect(storageKeys.filter((key) => key.includes(app.userId))).toEqual([]);
 });

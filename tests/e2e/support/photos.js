@@ -1,13 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
+import { SAMPLES_MANIFEST_PATH } from '../../../training/paths';
 
-const ROOT_DIRECTORY = path.join(__dirname, '../../..');
-const SAMPLES_DIRECTORY = path.resolve(
-  ROOT_DIRECTORY,
-  process.env.DATA_DIRECTORY ?? '../shared',
-  'samples',
-);
+const SAMPLES_DIRECTORY = path.dirname(SAMPLES_MANIFEST_PATH);
 
 export const hasSamples = fs.existsSync(SAMPLES_DIRECTORY);
 

@@ -1,24 +1,16 @@
-import { getApps, initializeApp } from 'firebase-admin/app';
-import { FieldValue, getFirestore } from 'firebase-admin/firestore';
-import { emulators, PROJECT_ID } from '../../../dev/emulatorConfig';
-import { createPhotoRepository } from '../../../functions/src/media/photoRepository';
+import { FieldValue } from 'firebase-admin/firestore';
+import { createEmulatorAdmin } from '../../support/emulatorAdmin';
 import { drawLeafPhoto } from './photos';
 
-process.env.METADATA_SERVER_DETECTION = 'none';
-process.env.FIRESTORE_EMULATOR_HOST = `${emulators.firestore.host}:${emulators.firestore.port}`;
-
-/** Returns the emulator's database, without the security rules. */
-export function getAdminFirestore() {
-  return getFirestore(getApps()[0] ?? initializeApp({ projectId: PROJECT_ID }));
-}
+/** The emulators' data, without the security rules. */
+export const admin = createEmulatorAdmin();
 
 /**
  * Writes records from tests/support/factories.js to the account `userId`, as another phone would
  * have. A scan's photo shows its `jpeg` buffer, by default the drawn leaf.
  */
 export async function seedAccount(userId, { farms = [], fields = [], scans = [], notes = [] }) {
-  const firestore = getAdminFirestore();
-  const photoRepository = createPhotoRepository(firestore);
+  const { firestore, photoRepository } = admin;
   const leafPhoto = await drawLeafPhoto();
 
   async function storePhotos(scan) {
