@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, spacing } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useServices } from '../hooks/useServices';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -19,6 +20,7 @@ export function ConfirmDialog({ request, onAnswer }) {
   const { title, message, confirmLabel, cancelLabel, alternativeLabel } = request;
   const { icon = 'trash-outline', isDestructive = true } = request;
 
+  useAnnouncement(`${title} ${message}`);
   useEffect(() => {
     Keyboard.dismiss();
     return backButton.subscribe(() => onAnswer(false));

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 /** Lays out a form control with its label above, and its error or hint below. */
 export function FormField({ label, error, hint, children, style }) {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {label && <AppText variant="secondaryStrong">{label}</AppText>}

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, tones } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-/** A tinted message that stays on the screen. */
+/** A tinted message that stays on the screen. With `role="alert"` it is also announced. */
 export function Notice({ text, tone = 'info', icon = 'information-circle', style, ...viewProps }) {
   const { background, text: color } = tones[tone];
+  useAnnouncement(viewProps.role === 'alert' ? text : null);
   return (
     <View style={[styles.notice, { backgroundColor: background }, style]} {...viewProps}>
       <Icon name={icon} color={color} />

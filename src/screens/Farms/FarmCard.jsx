@@ -47,6 +47,7 @@ export function FarmCard({ summary, today }) {
           )}
           {crops.length > 0 && (
             <View
+              collapsable={false}
               role="img"
               aria-label={crops.map((crop) => t(`common.crops.${crop}`)).join(', ')}
               style={styles.crops}

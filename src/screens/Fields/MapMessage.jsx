@@ -1,14 +1,13 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { colors, radius, shadows, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 /** A line of text over the map: a quiet hint, or with `tone` a notice. Taps pass through it. */
 export function MapMessage({ text, tone, icon, top }) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  // The notice announces its own text.
+  useAnnouncement(tone ? null : text);
   return (
     <View style={[styles.container, { top }]}>
       {tone ? (

@@ -22,7 +22,7 @@ function LocationCard({ value, trailing, ...cardProps }) {
       <IconTile icon="navigate" />
       <View style={styles.texts}>
         <AppText variant="secondary">{t('notes.location.label')}</AppText>
-        <AppText variant="bodyStrong" aria-live="polite">
+        <AppText variant="bodyStrong" accessibilityLiveRegion="polite">
           {value}
         </AppText>
       </View>

@@ -65,7 +65,12 @@ export function SyncCard() {
     <Card style={styles.card}>
       <View style={styles.status}>
         <IconTile size={40} {...SYNC_STATE_STYLES[syncState]} />
-        <AppText role="heading" variant="bodyStrong" aria-live="polite" style={styles.statusText}>
+        <AppText
+          role="heading"
+          variant="bodyStrong"
+          accessibilityLiveRegion="polite"
+          style={styles.statusText}
+        >
           {t(`settings.sync.states.${syncState}`)}
         </AppText>
       </View>
