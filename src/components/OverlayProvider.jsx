@@ -28,7 +28,8 @@ export function OverlayProvider({ children }) {
 
   return (
     <OverlayContext value={overlays}>
-      <View aria-hidden={confirmation !== null} style={styles.content}>
+      {/* A collapsable view is created when `aria-hidden` turns true, which detaches every screen. */}
+      <View collapsable={false} aria-hidden={confirmation !== null} style={styles.content}>
         {children}
       </View>
       {toast && <Toast toast={toast} onDismiss={dismissToast} />}
