@@ -2,6 +2,18 @@ import { COLLECTIONS, isValidRecord } from './records';
 import { getVersionKeyPrefix } from './storageKeys';
 
 const INITIAL_CHECKPOINT = { cursors: {}, pulledAt: null, lastSyncedAt: null };
+// AsyncStorage's `multiGet` compares each key with every earlier one on the JavaScript thread.
+const READ_BATCH_SIZE = 200;
+
+/** Resolves to `[key, text]` for each of `keys`. */
+async function readInBatches(storage, keys) {
+  const pairs = [];
+  // Concurrent `multiGet` calls are merged into one, so the batches run in sequence.
+  for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
+    pairs.push(...(await storage.multiGet(keys.slice(start, start + READ_BATCH_SIZE))));
+  }
+  return pairs;
+}
 
 function parseJson(text) {
   try {
@@ -34,7 +46,7 @@ export async function loadUserData({ userId, storage }) {
     unreadableRecords: [],
   };
 
-  for (const [key, text] of await storage.multiGet(keys)) {
+  for (const [key, text] of await readInBatches(storage, keys)) {
     const [group, name] = key.slice(prefix.length).split('/');
     const value = parseJson(text);
     if (group in data.entries) {
