@@ -10,17 +10,30 @@ export function toFix({ coords, timestamp }) {
   return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy, timestamp };
 }
 
+// Android's dialog also demands network location, which GPS does not need, and a refusal fails the
+// request. It is therefore shown only when location is off altogether.
+async function needsSettingsDialog() {
+  return !(await Location.hasServicesEnabledAsync());
+}
+
 /**
  * Foreground location. A permission is `{ granted, canAskAgain, status }`, and a fix is
  * `{ lat, lng, accuracyM, timestamp }`. Reading a position rejects when location is off or denied.
  */
 export const location = {
   getPermission: () => Location.getForegroundPermissionsAsync(),
-  requestPermission: () => Location.requestForegroundPermissionsAsync(),
+
+  async requestPermission() {
+    // On Android even a request with nothing to ask can pause the activity, which interrupts a walk.
+    const permission = await Location.getForegroundPermissionsAsync();
+    if (permission.android?.accuracy === 'fine') return permission;
+    return Location.requestForegroundPermissionsAsync();
+  },
 
   /** `mayPrompt` lets Android show its dialog that turns location on. */
   async getCurrentPosition({ mayPrompt = true } = {}) {
-    const options = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: mayPrompt };
+    const mayShowUserSettingsDialog = mayPrompt && (await needsSettingsDialog());
+    const options = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog };
     return toFix(await Location.getCurrentPositionAsync(options));
   },
 
@@ -31,7 +44,8 @@ export const location = {
 
   /** Resolves to the function that stops the watcher. */
   async watchPosition(listener) {
-    const subscription = await Location.watchPositionAsync(WATCH_OPTIONS, (position) =>
+    const options = { ...WATCH_OPTIONS, mayShowUserSettingsDialog: await needsSettingsDialog() };
+    const subscription = await Location.watchPositionAsync(options, (position) =>
       listener(toFix(position)),
     );
     return () => subscription.remove();
