@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useServices } from '../../hooks/useServices';
+import { findCurrentFix } from '../../utils/findCurrentFix';
 import { toPosition } from '../../utils/geometry/plane';
-
-const FIX_TIMEOUT_MS = 30_000;
 
 /** Returns the editor's functions that need the location permission. */
 export function useLocationAccess() {
@@ -26,26 +25,15 @@ export function useLocationAccess() {
     return false;
   }
 
-  /** Resolves to the current fix, or to `null` when location is off or no fix arrives in time. */
-  function findCurrentFix(options) {
-    return new Promise((resolve) => {
-      const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
-      location
-        .getCurrentPosition(options)
-        .then(resolve, () => resolve(null))
-        .finally(() => clearTimeout(timer));
-    });
-  }
-
   /** Resolves to a position at which to open the map, or `null`. It asks for permission only once. */
   async function findStartPosition() {
     let permission = await location.getPermission();
     if (permission.status === 'undetermined') permission = await location.requestPermission();
     if (!permission.granted) return null;
     const lastKnownFix = await location.getLastKnownPosition().catch(() => null);
-    const fix = lastKnownFix ?? (await findCurrentFix({ mayPrompt: false }));
+    const fix = lastKnownFix ?? (await findCurrentFix(location, { mayPrompt: false }));
     return fix && toPosition(fix);
   }
 
-  return { ensurePermission, findCurrentFix, findStartPosition };
+  return { ensurePermission, findCurrentFix: () => findCurrentFix(location), findStartPosition };
 }

@@ -1,8 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
-
-// Android's position request has no timeout of its own.
-const FIX_TIMEOUT_MS = 30_000;
+import { findCurrentFix } from '../../utils/findCurrentFix';
 
 /**
  * Returns `{ status, requestLocation }`. `requestLocation` asks for the permission, then passes one
@@ -16,16 +14,13 @@ export function useLocationRequest(onFix) {
   useEffect(() => {
     if (status !== 'locating') return undefined;
     let isCurrent = true;
-    const fail = () => isCurrent && setStatus('unavailable');
-    const timer = setTimeout(fail, FIX_TIMEOUT_MS);
-    location.getCurrentPosition().then((fix) => {
+    findCurrentFix(location).then((fix) => {
       if (!isCurrent) return;
-      setStatus('idle');
-      reportFix(fix);
-    }, fail);
+      setStatus(fix ? 'idle' : 'unavailable');
+      if (fix) reportFix(fix);
+    });
     return () => {
       isCurrent = false;
-      clearTimeout(timer);
     };
   }, [status, location]);
 
