@@ -8,7 +8,8 @@ import { IconButton } from './IconButton';
 
 /**
  * A bottom sheet, shown while it is mounted. Android's back button and the backdrop close it. It
- * covers toasts and confirmations, so close it before showing one.
+ * covers toasts and confirmations, so close it before showing one. It avoids only a keyboard that
+ * opens after it, so dismiss the keyboard before showing it.
  */
 export function Sheet({ title, onClose, isScrollable = true, children }) {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { FormField } from '../../components/FormField';
 import { IconTile } from '../../components/IconTile';
 import { OptionSheet } from '../../components/OptionSheet';
@@ -13,6 +14,11 @@ export function FarmChoice({ form }) {
   const { t } = useTranslation();
   const farms = useUserStore((state) => state.farms);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
 
   if (farms.size === 0) {
     return (
@@ -29,7 +35,7 @@ export function FarmChoice({ form }) {
         icon="map-outline"
         label={t('fields.form.farm')}
         value={farms.get(form.values.farmId)?.name ?? t('fields.form.chooseFarm')}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={openSheet}
       />
       {isSheetOpen && (
         <OptionSheet

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CROPS } from '../../../functions/shared/crops';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -72,13 +72,18 @@ function PlantingDate({ value, onChange }) {
     ? t('fields.form.plantedOn', { date: formatDate(value, today) })
     : t('fields.form.addPlantingDate');
 
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
   return (
     <View style={styles.dateRow}>
       <Button
         variant="link"
         icon="calendar-outline"
         label={label}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={openPicker}
         style={styles.dateButton}
       />
       {value && (

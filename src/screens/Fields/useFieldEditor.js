@@ -123,7 +123,10 @@ export function useFieldEditor(initialState) {
       Keyboard.dismiss();
       if (checkOutline()) form.submitForm();
     },
-    openSquareSheet: () => ensurePermission().then(setIsSquareSheetOpen, showError),
+    openSquareSheet() {
+      Keyboard.dismiss();
+      return ensurePermission().then(setIsSquareSheetOpen, showError);
+    },
     closeSquareSheet: () => setIsSquareSheetOpen(false),
     drawSquare(corners) {
       drawing.replacePoints(toShapePoints(corners));
