@@ -15,7 +15,12 @@ function FarmsNavigator() {
   return (
     <FarmsStack.Navigator screenOptions={{ headerShown: false }}>
       <FarmsStack.Screen name="FarmList" component={FarmsScreen} />
-      <FarmsStack.Screen name="FarmDetail" component={FarmDetailScreen} />
+      <FarmsStack.Screen
+        name="FarmDetail"
+        component={FarmDetailScreen}
+        // From iOS 26 a swipe anywhere goes back, which competes with a pan of the map.
+        options={{ fullScreenGestureEnabled: false }}
+      />
     </FarmsStack.Navigator>
   );
 }
