@@ -70,7 +70,14 @@ export const device = {
   links: { openSettings: () => Linking.openSettings(), openUrl: (url) => Linking.openURL(url) },
   speech: {
     speak: (text, { language, onEnd }) =>
-      Speech.speak(text, { language, onDone: onEnd, onStopped: onEnd, onError: onEnd }),
+      Speech.speak(text, {
+        language,
+        // The app's default iOS audio session is muted by the silent switch.
+        useApplicationAudioSession: false,
+        onDone: onEnd,
+        onStopped: onEnd,
+        onError: onEnd,
+      }),
     stop: () => Speech.stop(),
   },
 };
