@@ -78,6 +78,8 @@ export function ResultLayout({ scan, onBack, onDelete, onScanAnother, pinnedActi
         />
       </View>
       <ScrollView
+        // Otherwise it takes the first tap on an option after a search in the field picker.
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
           setIsBarSolid(nativeEvent.contentOffset.y > photoHeight - radius.hero - BAR_HEIGHT)

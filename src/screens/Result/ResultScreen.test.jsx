@@ -251,3 +251,10 @@ describe('actions', () => {
     expect(screen.getByText('This scan was deleted')).toBeOnTheScreen();
   });
 });
+
+test('the scroll view passes taps to its sheets while the keyboard is open', async () => {
+  await openResult(buildDoneScan());
+  let ancestor = await screen.findByRole('heading', { name: 'Leaf blight' });
+  while (ancestor.type !== 'RCTScrollView') ancestor = ancestor.parent;
+  expect(ancestor.props.keyboardShouldPersistTaps).toBe('handled');
+});
