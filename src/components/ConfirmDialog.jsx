@@ -37,12 +37,12 @@ export function ConfirmDialog({ request, onAnswer }) {
       <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
           <IconTile icon={icon} tone={isDestructive ? 'danger' : 'success'} />
-          <AppText role="heading" variant="headline">
+          <AppText role="heading" variant="headline" maxFontSizeMultiplier={1.4}>
             {title}
           </AppText>
-          <AppText color={colors.textMuted} style={styles.message}>
-            {message}
-          </AppText>
+          <AppText color={colors.textMuted}>{message}</AppText>
+        </ScrollView>
+        <View style={styles.buttons}>
           <Button
             variant={isDestructive ? 'danger' : 'primary'}
             label={confirmLabel}
@@ -60,7 +60,7 @@ export function ConfirmDialog({ request, onAnswer }) {
             label={cancelLabel ?? t('common.cancel')}
             onPress={() => onAnswer(false)}
           />
-        </ScrollView>
+        </View>
       </View>
     </View>
   );
@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
   },
   dialog: { flexShrink: 1, borderRadius: radius.hero, backgroundColor: colors.card },
-  content: { gap: spacing.sm, padding: 20 },
-  message: { marginBottom: spacing.sm },
+  content: { gap: spacing.sm, padding: 20, paddingBottom: spacing.sm },
+  buttons: { gap: spacing.sm, padding: 20, paddingTop: spacing.sm },
 });

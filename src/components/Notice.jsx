@@ -5,13 +5,25 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 /** A tinted message that stays on the screen. With `role="alert"` it is also announced. */
-export function Notice({ text, tone = 'info', icon = 'information-circle', style, ...viewProps }) {
+export function Notice({
+  text,
+  tone = 'info',
+  icon = 'information-circle',
+  maxFontSizeMultiplier = 2,
+  style,
+  ...viewProps
+}) {
   const { background, text: color } = tones[tone];
   useAnnouncement(viewProps.role === 'alert' ? text : null);
   return (
     <View style={[styles.notice, { backgroundColor: background }, style]} {...viewProps}>
       <Icon name={icon} color={color} />
-      <AppText variant="secondary" color={color} style={styles.text}>
+      <AppText
+        variant="secondary"
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.text}
+      >
         {text}
       </AppText>
     </View>

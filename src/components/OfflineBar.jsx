@@ -23,7 +23,12 @@ export function OfflineBar() {
   return (
     <View style={styles.bar}>
       <Icon name="cloud-offline" size={18} color={tones.info.text} />
-      <AppText variant="secondary" color={tones.info.text} style={styles.text}>
+      <AppText
+        variant="secondary"
+        color={tones.info.text}
+        maxFontSizeMultiplier={1.4}
+        style={styles.text}
+      >
         {parts.join(' · ')}
       </AppText>
     </View>

@@ -35,6 +35,7 @@ export function SegmentedControl({ label, options, value, onChange, variant = 'o
             <AppText
               variant="bodyStrong"
               color={isSelected ? selectedText : colors.textMuted}
+              maxFontSizeMultiplier={1.4}
               style={styles.label}
             >
               {option.label}

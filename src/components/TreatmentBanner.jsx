@@ -5,5 +5,12 @@ import { Notice } from './Notice';
 /** The warning that accompanies all guidance. Screens pin it, and it cannot be dismissed. */
 export function TreatmentBanner() {
   const { i18n } = useTranslation();
-  return <Notice tone="warning" icon="warning" text={getTreatmentWarning(i18n.language)} />;
+  return (
+    <Notice
+      tone="warning"
+      icon="warning"
+      maxFontSizeMultiplier={1.4}
+      text={getTreatmentWarning(i18n.language)}
+    />
+  );
 }

@@ -25,6 +25,11 @@ const ICONS = {
   unknown: { name: 'thermometer-outline', color: colors.textSecondary },
 };
 
+/** Text that fits a third of the card's width at every font scale. */
+function DayText(textProps) {
+  return <AppText maxFontSizeMultiplier={1.4} {...textProps} />;
+}
+
 function ForecastDay({ forecast, today, hasDivider }) {
   const { t } = useTranslation();
   const { formatDay, formatNumber, formatWeekday } = useFormatters();
@@ -43,17 +48,17 @@ function ForecastDay({ forecast, today, hasDivider }) {
       aria-label={t('farms.weather.daySummary', texts)}
       style={[styles.day, hasDivider && styles.dividedDay]}
     >
-      <AppText variant="secondary" style={styles.centredText}>
+      <DayText variant="secondary" style={styles.centredText}>
         {texts.day}
-      </AppText>
+      </DayText>
       <Icon {...ICONS[condition]} size={30} />
-      <AppText variant="bodyStrong" style={styles.centredText}>
+      <DayText variant="bodyStrong" style={styles.centredText}>
         {texts.max}{' '}
-        <AppText color={colors.textSecondary} style={styles.minimum}>
+        <DayText color={colors.textSecondary} style={styles.minimum}>
           {texts.min}
-        </AppText>
-      </AppText>
-      <AppText variant="secondary">{texts.rain}</AppText>
+        </DayText>
+      </DayText>
+      <DayText variant="secondary">{texts.rain}</DayText>
     </View>
   );
 }

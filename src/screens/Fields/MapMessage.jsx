@@ -11,7 +11,14 @@ export function MapMessage({ text, tone, icon, top }) {
   return (
     <View style={[styles.container, { top }]}>
       {tone ? (
-        <Notice role="alert" text={text} tone={tone} icon={icon} style={styles.notice} />
+        <Notice
+          role="alert"
+          text={text}
+          tone={tone}
+          icon={icon}
+          maxFontSizeMultiplier={1.4}
+          style={styles.notice}
+        />
       ) : (
         <View style={styles.hint}>
           <AppText

@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CropIcon } from '../../components/CropIcon';
 import { ReadAloudButton } from '../../components/ReadAloudButton';
 import { colors, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { useUserStore } from '../../hooks/useUserStore';
@@ -20,9 +20,7 @@ export function ResultHeading({ scan, title, message, children }) {
   const fieldName = useUserStore((state) => state.fields.get(scan.fieldId)?.name);
   const details = [getScanSubject(scan), fieldName, formatDayAndTime(scan.capturedAt, today)];
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View style={styles.heading}>
@@ -38,7 +36,7 @@ export function ResultHeading({ scan, title, message, children }) {
           variant={
             scan.status === 'done' && title.length <= MAX_LARGE_TITLE_LENGTH ? 'title' : 'headline'
           }
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={1.4}
           style={styles.text}
         >
           {title}
