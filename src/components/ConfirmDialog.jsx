@@ -37,7 +37,7 @@ export function ConfirmDialog({ request, onAnswer }) {
       <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
           <IconTile icon={icon} tone={isDestructive ? 'danger' : 'success'} />
-          <AppText role="heading" variant="headline" maxFontSizeMultiplier={1.4}>
+          <AppText role="heading" variant="headline" maxFontSizeMultiplier={1.6}>
             {title}
           </AppText>
           <AppText color={colors.textMuted}>{message}</AppText>

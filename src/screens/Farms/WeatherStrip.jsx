@@ -92,7 +92,7 @@ export function WeatherStrip({ farm }) {
         onPress={() => links.openUrl(CREDIT_URL).catch(showError)}
         style={styles.credit}
       >
-        <AppText variant="caption" style={styles.creditText}>
+        <AppText variant="caption" maxFontSizeMultiplier={1.4} style={styles.creditText}>
           {t('farms.weather.credit')}
         </AppText>
       </Touchable>
