@@ -1,31 +1,26 @@
 const { HEALTHY } = require('../functions/src/engine/bands');
-const { computeLogits, computeSoftmax } = require('../functions/src/engine/linearModel');
+const { computeLogits, computeSoftmax } = require('../functions/src/engine/classifier');
 
 // Each is stricter than the promised figure (94%, 72%, 2%), to allow for sampling error.
-const HIGH_PRECISION = 0.955;
-const MEDIUM_PRECISION = 0.75;
-const MAX_FALSE_HEALTHY_RATE = 0.015;
+const HIGH_PRECISION = 0.965;
+const MEDIUM_PRECISION = 0.78;
+const MAX_FALSE_HEALTHY_RATE = 0.012;
 
 const MIN_BAND_SIZE = 30;
 // A threshold that no probability reaches.
 const UNREACHABLE = 2;
-const LOGIT_SCALES = Array.from({ length: 80 }, (_, index) => 0.2 * 1.05 ** index);
+const LOGIT_SCALES = Array.from({ length: 80 }, (_, index) => 0.05 * 1.05 ** index);
 
-/** Temperature scaling: returns `model` with the logit scale that minimises the log loss. */
-function scaleTemperature(model, examples) {
-  const logits = examples.map((example) => computeLogits(model, example.features));
+/** Temperature scaling: returns `classifier` with the logit scale that minimises the log loss. */
+function scaleTemperature(classifier, examples) {
+  const logits = examples.map((example) => computeLogits(classifier, example.features));
   const losses = LOGIT_SCALES.map((scale) =>
     examples.reduce((loss, { label }, index) => {
       const probabilities = computeSoftmax(logits[index].map((logit) => logit * scale));
-      return loss - Math.log(probabilities[model.classes.indexOf(label)]);
+      return loss - Math.log(probabilities[classifier.classes.indexOf(label)]);
     }, 0),
   );
-  const scale = LOGIT_SCALES[losses.indexOf(Math.min(...losses))];
-  return {
-    classes: model.classes,
-    weights: model.weights.map((vector) => vector.map((weight) => weight * scale)),
-    biases: model.biases.map((bias) => bias * scale),
-  };
+  return { ...classifier, logitScale: LOGIT_SCALES[losses.indexOf(Math.min(...losses))] };
 }
 
 function sortByProbability(predictions) {
@@ -73,4 +68,12 @@ function fitThresholds(predictions) {
   return { high, medium, healthy: Math.max(minHealthy, medium) };
 }
 
-module.exports = { fitThresholds, scaleTemperature };
+/** Raises the shared `healthy` threshold for a head whose own predictions need a higher one. */
+function tightenHealthyThreshold(thresholds, headPredictions) {
+  return {
+    ...thresholds,
+    healthy: Math.max(thresholds.healthy, findHealthyThreshold(headPredictions)),
+  };
+}
+
+module.exports = { fitThresholds, tightenHealthyThreshold, scaleTemperature };

@@ -1,5 +1,5 @@
-const { predictProbabilities } = require('../functions/src/engine/linearModel');
-const { fitThresholds, scaleTemperature } = require('./calibration');
+const { predictProbabilities } = require('../functions/src/engine/classifier');
+const { fitThresholds, scaleTemperature, tightenHealthyThreshold } = require('./calibration');
 
 /** Returns 100 predictions of 'rust' at `probability`, of which `correctCount` are correct. */
 function buildPredictions(probability, correctCount, overrides) {
@@ -12,16 +12,21 @@ function buildPredictions(probability, correctCount, overrides) {
   }));
 }
 
-test('scales an overconfident model to its observed accuracy', () => {
+test('scales an overconfident classifier to its observed accuracy', () => {
   const features = Float32Array.of(1);
-  const model = {
+  const classifier = {
     classes: ['blight', 'rust'],
-    weights: [Float32Array.of(0), Float32Array.of(4)],
+    logitScale: 1,
+    means: [0],
+    scales: [1],
+    weights: [[0], [4]],
     biases: [0, 0],
+    supportVectors: [],
+    coefficients: [[], []],
   };
   const examples = ['rust', 'rust', 'rust', 'blight'].map((label) => ({ features, label }));
 
-  const { rust } = predictProbabilities(scaleTemperature(model, examples), features);
+  const { rust } = predictProbabilities(scaleTemperature(classifier, examples), features);
 
   expect(rust).toBeCloseTo(0.75, 1);
 });
@@ -53,4 +58,15 @@ test('raises the healthy threshold above frequent false-healthy predictions', ()
   ]);
 
   expect(thresholds.healthy).toBeGreaterThan(0.85);
+});
+
+test('gives a head with its own false-healthy predictions a higher healthy threshold', () => {
+  const shared = { high: 0.9, medium: 0.6, healthy: 0.7 };
+
+  const { healthy } = tightenHealthyThreshold(
+    shared,
+    buildPredictions(0.95, 100, { predicted: 'healthy' }),
+  );
+
+  expect(healthy).toBeGreaterThan(0.95);
 });

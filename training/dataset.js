@@ -26,4 +26,12 @@ function readDataset(splits) {
     .filter((row) => splits.includes(row.split));
 }
 
-module.exports = { OTHER_CROP, readDataset };
+/** Returns `rows` in a fixed pseudo-random order. */
+function shuffleRows(rows) {
+  return rows
+    .map((row) => ({ row, hash: computeSha256(row.file) }))
+    .sort((first, second) => (first.hash < second.hash ? -1 : 1))
+    .map(({ row }) => row);
+}
+
+module.exports = { OTHER_CROP, readDataset, shuffleRows };

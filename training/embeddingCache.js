@@ -37,15 +37,16 @@ async function runJobs({ modulePath, jobs, workerCount }) {
 }
 
 /**
- * Returns `rows`, each with its `features`. The view embeddings are cached in one file per photo
- * under the backbone's name, so an interrupted run resumes.
+ * Returns `rows`, each with the features of `poolViews`. The view embeddings are cached in one
+ * file per photo under the backbone's name, so an interrupted run resumes.
  */
 async function addFeatures(
   rows,
   { modulePath, backboneName, workerCount = os.availableParallelism() },
 ) {
-  const jobs = rows.map(({ file, filePath }) => ({
+  const jobs = rows.map(({ file, filePath, part }) => ({
     filePath,
+    part,
     cachePath: path.join(CACHE_DIRECTORY, 'embeddings', backboneName, `${file}.bin`),
   }));
   await runJobs({
@@ -55,7 +56,7 @@ async function addFeatures(
   });
   return rows.map((row, index) => ({
     ...row,
-    features: poolViews(v8.deserialize(fs.readFileSync(jobs[index].cachePath))),
+    ...poolViews(v8.deserialize(fs.readFileSync(jobs[index].cachePath))),
   }));
 }
 

@@ -12,9 +12,9 @@ runMain(async () => {
   const [{ modulePath, jobs }] = await once(process, 'message');
   const { loadBackbone } = await resolveModel(modulePath);
   const backbone = await loadBackbone({ threadCount: 1 });
-  for (const { filePath, cachePath } of jobs) {
+  for (const { filePath, part, cachePath } of jobs) {
     const square = await decodeSquare(fs.readFileSync(filePath));
-    writeFileAtomically(cachePath, v8.serialize(await embedViews(backbone, square)));
+    writeFileAtomically(cachePath, v8.serialize(await embedViews(backbone, square, part)));
     process.send('embedded');
   }
 });

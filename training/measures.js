@@ -1,5 +1,5 @@
 const { HEALTHY } = require('../functions/src/engine/bands');
-const { rankClasses } = require('../functions/src/engine/linearModel');
+const { rankClasses } = require('../functions/src/engine/classifier');
 
 // A scan here is a dataset row with its diagnosis as `result`. A rate is { hitCount, count }.
 

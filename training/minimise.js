@@ -1,4 +1,4 @@
-const { computeDotProduct } = require('../functions/src/engine/linearModel');
+const { computeDotProduct } = require('../functions/src/engine/classifier');
 
 const HISTORY_LENGTH = 8;
 const MAX_ITERATIONS = 150;

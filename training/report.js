@@ -43,6 +43,7 @@ const DETAIL_MEASURES = {
 const REJECTED_SETS = {
   'Unclear: non-plant': 'nonPlant',
   'Unclear: other plant': 'otherPlant',
+  'Unclear: other plant, as all six crops': 'otherPlantWorstCase',
   'Unclear: wrong crop': 'wrongCrop',
 };
 

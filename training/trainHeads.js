@@ -1,67 +1,77 @@
-const { predictProbabilities, rankClasses } = require('../functions/src/engine/linearModel');
-const { fitThresholds, scaleTemperature } = require('./calibration');
+const { predictProbabilities, rankClasses } = require('../functions/src/engine/classifier');
+const { findSubjectMismatch } = require('../functions/src/engine/subject');
+const { fitThresholds, scaleTemperature, tightenHealthyThreshold } = require('./calibration');
 const { OTHER_CROP } = require('./dataset');
-const { fitLogisticRegression } = require('./logisticRegression');
+const { fitClassifier } = require('./fitClassifier');
 
-const HEAD_PENALTY = 0.1;
-const CROP_CLASSIFIER_PENALTY = 0.1;
-const MIN_CALIBRATION_PHOTOS = 5;
-// Cabbage's photos are few, partly model-labelled and partly of other brassicas.
-const MEDIUM_ONLY_CROPS = ['cabbage'];
+// With fewer held-out photos than these, a head or class has too little evidence for 'high'.
+const MIN_HEAD_CALIBRATION_PHOTOS = 100;
+const MIN_CLASS_CALIBRATION_PHOTOS = 5;
+// The kernel's cost is cubic in its photo count, so the crop classifier's takes every sixth crop photo.
+const CROP_SUPPORT_STRIDE = 6;
 
-function toExamples(rows, labelColumn) {
-  const counts = {};
-  for (const row of rows) counts[row[labelColumn]] = (counts[row[labelColumn]] ?? 0) + 1;
-  const weights = rows.map((row) => counts[row[labelColumn]] ** -0.5);
-  const meanWeight = weights.reduce((sum, weight) => sum + weight, 0) / rows.length;
-  return rows.map((row, index) => ({
-    features: row.features,
-    label: row[labelColumn],
-    weight: weights[index] / meanWeight,
-  }));
+const toSubjectExample = (row) => ({ features: row.subjectFeatures, label: row.subject });
+const toConditionExample = (row) => ({ features: row.conditionFeatures, label: row.condition });
+
+function trainCropClassifier({ trainingRows, calibrationRows }) {
+  console.error('Fitting the crop classifier');
+  const isSupport = (_example, index) =>
+    trainingRows[index].crop === OTHER_CROP || index % CROP_SUPPORT_STRIDE === 0;
+  const classifier = fitClassifier(trainingRows.map(toSubjectExample), isSupport);
+  return scaleTemperature(classifier, calibrationRows.map(toSubjectExample));
 }
 
-function fitCalibratedModel({ trainingRows, calibrationRows }, labelColumn, penalty) {
-  const model = fitLogisticRegression(toExamples(trainingRows, labelColumn), penalty);
-  return scaleTemperature(model, toExamples(calibrationRows, labelColumn));
-}
-
-function trainHead(subject, data) {
+function trainHead(trainingRows, calibrationRows) {
+  const [{ subject, crop, part }] = trainingRows;
   console.error(`Fitting ${subject}`);
-  const trainingRows = data.trainingRows.filter((row) => row.subject === subject);
-  const calibrationRows = data.calibrationRows.filter((row) => row.subject === subject);
-  const [{ crop, part }] = trainingRows;
-  const model = fitCalibratedModel({ trainingRows, calibrationRows }, 'condition', HEAD_PENALTY);
-  const mediumOnlyClasses = model.classes.filter(
-    (key) =>
-      MEDIUM_ONLY_CROPS.includes(crop) ||
-      calibrationRows.filter((row) => row.condition === key).length < MIN_CALIBRATION_PHOTOS,
+  const classifier = scaleTemperature(
+    fitClassifier(trainingRows.map(toConditionExample)),
+    calibrationRows.map(toConditionExample),
   );
-  const predictions = calibrationRows.map(({ features, condition }) => {
-    const probabilities = predictProbabilities(model, features);
-    const [predicted] = rankClasses(probabilities);
-    return {
-      predicted,
-      label: condition,
-      probability: probabilities[predicted],
-      isMediumOnly: mediumOnlyClasses.includes(predicted),
-    };
-  });
-  return { head: { crop, part, mediumOnlyClasses, ...model }, predictions };
+  const mediumOnlyClasses = classifier.classes.filter(
+    (key) =>
+      calibrationRows.length < MIN_HEAD_CALIBRATION_PHOTOS ||
+      calibrationRows.filter((row) => row.condition === key).length < MIN_CLASS_CALIBRATION_PHOTOS,
+  );
+  return { crop, part, mediumOnlyClasses, ...classifier };
+}
+
+/** Returns the top prediction for each row that the crop check would let through to `head`. */
+function listPredictions({ head, cropClassifier }, rows) {
+  return rows
+    .filter(
+      (row) =>
+        !findSubjectMismatch(head, predictProbabilities(cropClassifier, row.subjectFeatures)),
+    )
+    .map(({ conditionFeatures, condition }) => {
+      const probabilities = predictProbabilities(head, conditionFeatures);
+      const [predicted] = rankClasses(probabilities);
+      return {
+        predicted,
+        label: condition,
+        probability: probabilities[predicted],
+        isMediumOnly: head.mediumOnlyClasses.includes(predicted),
+      };
+    });
 }
 
 /** Returns `{ cropClassifier, heads }`, fitted on `trainingRows` and calibrated on the others. */
-function trainHeads(data) {
-  const cropRows = data.trainingRows.filter((row) => row.crop !== OTHER_CROP);
-  const subjects = [...new Set(cropRows.map((row) => row.subject))];
-  const results = subjects.map((subject) => trainHead(subject, data));
+function trainHeads({ trainingRows, calibrationRows }) {
+  const cropClassifier = trainCropClassifier({ trainingRows, calibrationRows });
+  const cropRows = trainingRows.filter((row) => row.crop !== OTHER_CROP);
+  const results = [...new Set(cropRows.map((row) => row.subject))].map((subject) => {
+    const isOfSubject = (row) => row.subject === subject;
+    const heldOutRows = calibrationRows.filter(isOfSubject);
+    const head = trainHead(trainingRows.filter(isOfSubject), heldOutRows);
+    return { head, predictions: listPredictions({ head, cropClassifier }, heldOutRows) };
+  });
+  // One head's held-out photos are too few to locate a 95% precision, so the heads share thresholds.
   const thresholds = fitThresholds(results.flatMap((result) => result.predictions));
-  console.error('Fitting the crop classifier');
-  const cropClassifier = fitCalibratedModel(data, 'subject', CROP_CLASSIFIER_PENALTY);
-  return {
-    cropClassifier,
-    heads: results.map(({ head }) => ({ thresholds, minCropProbability: 0.3, ...head })),
-  };
+  const heads = results.map(({ head, predictions }) => ({
+    thresholds: tightenHealthyThreshold(thresholds, predictions),
+    ...head,
+  }));
+  return { cropClassifier, heads };
 }
 
 module.exports = { trainHeads };

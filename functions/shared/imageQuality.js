@@ -7,7 +7,7 @@ const MAX_MEDIAN_LUMA = 220;
 const MAX_SHADOW_LUMA = 145;
 const MIN_LUMA_RANGE = 16;
 
-const MIN_SHARPNESS = 0.25;
+const MIN_SHARPNESS = 0.24;
 const COARSE_STEP = 3;
 // Added to each squared coarse difference, so that noise in a smooth image is not read as detail.
 const NOISE_ENERGY = 40;

@@ -40,8 +40,8 @@ async function diagnoseScan({ backbone, cropClassifier, engines }, { crop, part,
   const head = heads[analysedPart];
   const scoredPhotos = [];
   for (const { square, qualityIssue } of usablePhotos.length ? usablePhotos : [decodedPhotos[0]]) {
-    const features = poolViews(await embedViews(backbone, square));
-    scoredPhotos.push(scorePhoto({ head, cropClassifier }, { features, qualityIssue }));
+    const features = poolViews(await embedViews(backbone, square, analysedPart));
+    scoredPhotos.push(scorePhoto({ head, cropClassifier }, { ...features, qualityIssue }));
   }
   return { ...decideOutcome(head, scoredPhotos), engineVersion };
 }

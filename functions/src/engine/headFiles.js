@@ -5,19 +5,23 @@ const { CROPS } = require('../../shared/crops');
 
 const CROP_CLASSIFIER_NAME = 'cropClassifier';
 
-// Weight vectors are stored as base64 of little-endian float32.
-function encodeWeights(key, value) {
-  if (key !== 'weights') return value;
-  return value.map((vector) => Buffer.from(vector.buffer).toString('base64'));
+const ARRAY_TYPES = { Float32Array, Int8Array };
+
+// A typed array is stored as one string: its type, a colon and its little-endian bytes in base64.
+function encodeTypedArray(_key, value) {
+  if (!ArrayBuffer.isView(value)) return value;
+  const bytes = Buffer.from(value.buffer, value.byteOffset, value.byteLength);
+  return `${value.constructor.name}:${bytes.toString('base64')}`;
 }
 
-function decodeWeights(key, value) {
-  if (key !== 'weights') return value;
-  return value.map((text) => new Float32Array(new Uint8Array(Buffer.from(text, 'base64')).buffer));
+function decodeTypedArray(_key, value) {
+  if (typeof value !== 'string' || !value.includes(':')) return value;
+  const [typeName, base64] = value.split(':');
+  return new ARRAY_TYPES[typeName](new Uint8Array(Buffer.from(base64, 'base64')).buffer);
 }
 
 function serialiseHeadFile(content) {
-  return `${JSON.stringify(content, encodeWeights, 2)}\n`;
+  return `${JSON.stringify(content, encodeTypedArray, 1)}\n`;
 }
 
 function getHeadFilePath(headsDirectory, name) {
@@ -31,7 +35,7 @@ function getHeadFilePath(headsDirectory, name) {
 function readHeads(headsDirectory, backboneName) {
   function readHeadFile(name) {
     const filePath = getHeadFilePath(headsDirectory, name);
-    const content = JSON.parse(fs.readFileSync(filePath, 'utf8'), decodeWeights);
+    const content = JSON.parse(fs.readFileSync(filePath, 'utf8'), decodeTypedArray);
     if (content.backboneName !== backboneName) {
       throw new Error(`${filePath} needs backbone ${content.backboneName}, not ${backboneName}.`);
     }

@@ -8,6 +8,20 @@ sharp.cache(false);
 const CHANNEL_COUNT = 3;
 const SQUARE_SIZE = 308;
 const VIEW_SIZE = SQUARE_SIZE / 2;
+// The whole square, and its four quarters at twice the resolution.
+const STANDARD_REGIONS = [
+  { left: 0, top: 0, size: SQUARE_SIZE },
+  ...[0, VIEW_SIZE].flatMap((top) =>
+    [0, VIEW_SIZE].map((left) => ({ left, top, size: VIEW_SIZE })),
+  ),
+];
+const STANDARD_VIEW_COUNT = STANDARD_REGIONS.length;
+// A pod hangs in the middle, where the quarters cut it in four: the central 50% and 75%.
+const CENTRE_REGIONS = [77, 38].map((margin) => ({
+  left: margin,
+  top: margin,
+  size: SQUARE_SIZE - 2 * margin,
+}));
 // Admits a 50-megapixel camera file. The check reads the header only, before any decoding.
 const MAX_INPUT_PIXELS = 52_000_000;
 
@@ -34,31 +48,34 @@ function openSquare(square) {
   return sharp(square, { raw });
 }
 
-/** Scales a decoded square to `size` px and returns `{ data, width, height, channels }`. */
-async function scaleSquare(square, size) {
-  const data = await openSquare(square).resize(size, size).raw().toBuffer();
-  return { data, width: size, height: size, channels: CHANNEL_COUNT };
-}
-
 /** Returns the quality issue of a decoded square, or null. */
 async function assessSquareQuality(square) {
-  return assessImageQuality(await scaleSquare(square, QUALITY_THUMBNAIL_SIZE));
+  const { data, info } = await openSquare(square)
+    .resize(QUALITY_THUMBNAIL_SIZE, QUALITY_THUMBNAIL_SIZE)
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return assessImageQuality({ data, ...info });
 }
 
-function extractQuarter(square, left, top) {
-  const region = { left, top, width: VIEW_SIZE, height: VIEW_SIZE };
-  return openSquare(square).extract(region).raw().toBuffer();
-}
-
-/** Returns five RGB views of VIEW_SIZE px: the whole square, then its four quarters. */
-async function extractViews(square) {
-  const whole = await scaleSquare(square, VIEW_SIZE);
-  const quarters = await Promise.all(
-    [0, VIEW_SIZE].flatMap((top) =>
-      [0, VIEW_SIZE].map((left) => extractQuarter(square, left, top)),
+/** Returns RGB views of VIEW_SIZE px: the standard ones, then the centre ones for a pod. */
+function extractViews(square, part) {
+  const regions = part === 'pod' ? [...STANDARD_REGIONS, ...CENTRE_REGIONS] : STANDARD_REGIONS;
+  return Promise.all(
+    regions.map(({ left, top, size }) =>
+      openSquare(square)
+        .extract({ left, top, width: size, height: size })
+        .resize(VIEW_SIZE, VIEW_SIZE)
+        .raw()
+        .toBuffer(),
     ),
   );
-  return [whole.data, ...quarters];
 }
 
-module.exports = { CHANNEL_COUNT, VIEW_SIZE, assessSquareQuality, decodeSquare, extractViews };
+module.exports = {
+  CHANNEL_COUNT,
+  STANDARD_VIEW_COUNT,
+  VIEW_SIZE,
+  assessSquareQuality,
+  decodeSquare,
+  extractViews,
+};

@@ -1,11 +1,11 @@
 const { MAX_FINDINGS } = require('../../shared/limits');
 const { HEALTHY, getBand } = require('./bands');
-const { computeSoftmax, predictProbabilities, rankClasses } = require('./linearModel');
+const { computeSoftmax, predictProbabilities, rankClasses } = require('./classifier');
 const { findSubjectMismatch } = require('./subject');
 
 const MIN_ALTERNATIVE_PROBABILITY = 0.02;
 // Bounds how strongly one photo can vote against a class.
-const PROBABILITY_FLOOR = 0.01;
+const PROBABILITY_FLOOR = 0.001;
 
 function buildUnclearResult({ unclearReason, suggestedCrop = null, findings = [], probabilities }) {
   return { outcome: 'unclear', band: null, unclearReason, suggestedCrop, findings, probabilities };
@@ -52,15 +52,25 @@ function selectEvidence(head, photos) {
   return hasCondition ? photos.filter((_, index) => topClasses[index].key !== HEALTHY) : photos;
 }
 
+/** Returns the top class of the photos' combined `probabilities`, with the band that they support. */
+function getCombinedTopClass(head, photos, probabilities) {
+  const { key, band } = getTopClass(head, probabilities);
+  const agreeingBands = photos
+    .map((photo) => getTopClass(head, photo.probabilities))
+    .filter((topClass) => topClass.key === key)
+    .map((topClass) => topClass.band);
+  // Photos that each show a different condition can still have `healthy` as their mean's top class.
+  if (key === HEALTHY && agreeingBands.length === 0) return { key, band: 'low' };
+  // Agreement between uncertain photos is not the evidence on which 'high' was calibrated.
+  if (band === 'high' && !agreeingBands.includes('high')) return { key, band: 'medium' };
+  return { key, band };
+}
+
 function classifyCondition(head, photos) {
   const evidence = selectEvidence(head, photos);
   const probabilities = combinePhotos(evidence);
-  const { key, band } = getTopClass(head, probabilities);
-  // Photos that each show a different condition can still have `healthy` as their mean's top class.
-  const isContradicted =
-    key === HEALTHY &&
-    evidence.every((photo) => getTopClass(head, photo.probabilities).key !== HEALTHY);
-  if (band === 'low' || isContradicted) {
+  const { key, band } = getCombinedTopClass(head, evidence, probabilities);
+  if (band === 'low') {
     const findings = listFindings(probabilities, 'low');
     return buildUnclearResult({ unclearReason: 'low_confidence', findings, probabilities });
   }
@@ -75,11 +85,14 @@ function classifyCondition(head, photos) {
 }
 
 /** Returns what `decideOutcome` needs to know about one photo. */
-function scorePhoto({ head, cropClassifier }, { features, qualityIssue }) {
+function scorePhoto(
+  { head, cropClassifier },
+  { conditionFeatures, subjectFeatures, qualityIssue },
+) {
   return {
     qualityIssue,
-    probabilities: predictProbabilities(head, features),
-    subjectProbabilities: predictProbabilities(cropClassifier, features),
+    probabilities: predictProbabilities(head, conditionFeatures),
+    subjectProbabilities: predictProbabilities(cropClassifier, subjectFeatures),
   };
 }
 

@@ -1,7 +1,8 @@
 const { CROPS } = require('../../shared/crops');
-const { rankClasses } = require('./linearModel');
+const { rankClasses } = require('./classifier');
 
 // The crop classifier's classes are `<crop>/<part>`, `other_plant` and `non_plant`.
+const MIN_CROP_PROBABILITY = 0.2;
 const MIN_SUGGESTION_PROBABILITY = 0.5;
 const MIN_PART_SHARE = 0.02;
 
@@ -23,9 +24,9 @@ function sumOverParts(subjectProbabilities) {
  * Returns null when a photo shows `part` of `crop`, and `{ unclearReason, suggestedCrop }`
  * otherwise.
  */
-function findSubjectMismatch({ crop, part, minCropProbability }, subjectProbabilities) {
+function findSubjectMismatch({ crop, part }, subjectProbabilities) {
   const probabilities = sumOverParts(subjectProbabilities);
-  if (probabilities[crop] >= minCropProbability) {
+  if (probabilities[crop] >= MIN_CROP_PROBABILITY) {
     const partShare = subjectProbabilities[getSubjectKey(crop, part)] / probabilities[crop];
     // A leaf head's answer for a pod or fruit, or the reverse, has no measured precision.
     return partShare < MIN_PART_SHARE
@@ -38,4 +39,4 @@ function findSubjectMismatch({ crop, part, minCropProbability }, subjectProbabil
     : { unclearReason: 'unsupported_subject', suggestedCrop: null };
 }
 
-module.exports = { findSubjectMismatch, getSubjectKey, sumOverParts };
+module.exports = { findSubjectMismatch, getSubjectKey };
