@@ -5,6 +5,7 @@ import { createDevServices } from './createDevServices';
 import { DevTools } from './menu/DevTools';
 
 // `require` evaluates one platform's modules only: the phone's crash in a browser when imported.
+// A development bundle still contains both, so Mapbox's web peer, mapbox-gl, must be installed.
 const { createPlatform } =
   Platform.OS === 'web' ? require('./browser/createPlatform') : require('./phone/createPlatform');
 
