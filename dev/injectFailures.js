@@ -5,7 +5,7 @@ const SLOW_UPLOAD_DELAY_MS = 8000;
 const DENIED_PERMISSION = { granted: false, canAskAgain: false, status: 'denied' };
 
 /** Returns `service` with `methodNames` running `replacement` while the switch `settingName` is on. */
-function override(service, settingName, methodNames, replacement) {
+function overrideMethods(service, settingName, methodNames, replacement) {
   const methods = methodNames.map((name) => [
     name,
     (...args) =>
@@ -17,14 +17,14 @@ function override(service, settingName, methodNames, replacement) {
 }
 
 function failWhile(service, settingName, methodNames, failureKind) {
-  return override(service, settingName, methodNames, async () => {
+  return overrideMethods(service, settingName, methodNames, async () => {
     throw new Failure(failureKind, `Injected by the dev menu: ${settingName}=true`);
   });
 }
 
 function denyPermissionWhile(service, settingName) {
   const methodNames = ['getPermission', 'requestPermission'];
-  return override(service, settingName, methodNames, async () => DENIED_PERMISSION);
+  return overrideMethods(service, settingName, methodNames, async () => DENIED_PERMISSION);
 }
 
 function wrapNetwork(network) {
@@ -35,15 +35,18 @@ function wrapNetwork(network) {
   return {
     getIsOnline,
     subscribe(listener) {
-      const notify = () => getIsOnline().then(listener);
-      const unsubscribeFunctions = [network.subscribe(notify), devSettings.subscribe(notify)];
+      const notifyListener = () => getIsOnline().then(listener);
+      const unsubscribeFunctions = [
+        network.subscribe(notifyListener),
+        devSettings.subscribe(notifyListener),
+      ];
       return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     },
   };
 }
 
 function wrapMediaStore(mediaStore) {
-  const slowStore = override(mediaStore, 'areUploadsSlow', ['put'], async (put) => {
+  const slowStore = overrideMethods(mediaStore, 'areUploadsSlow', ['put'], async (put) => {
     await new Promise((resolve) => setTimeout(resolve, SLOW_UPLOAD_DELAY_MS));
     return put();
   });

@@ -10,9 +10,9 @@ const { CACHE_DIRECTORY } = require('./paths');
 
 const PROGRESS_INTERVAL = 250;
 
-async function runWorker({ modulePath, jobs, onEmbedded }) {
+async function runWorker({ modulePath, jobs, handleEmbedded }) {
   const worker = fork(path.join(__dirname, 'embeddingWorker.js'));
-  worker.on('message', onEmbedded);
+  worker.on('message', handleEmbedded);
   worker.send({ modulePath, jobs });
   const [exitCode] = await once(worker, 'exit');
   if (exitCode !== 0) throw new Error(`An embedding worker exited with code ${exitCode}.`);
@@ -20,7 +20,7 @@ async function runWorker({ modulePath, jobs, onEmbedded }) {
 
 async function runJobs({ modulePath, jobs, workerCount }) {
   let embeddedCount = 0;
-  function onEmbedded() {
+  function handleEmbedded() {
     embeddedCount += 1;
     if (embeddedCount % PROGRESS_INTERVAL === 0 || embeddedCount === jobs.length) {
       console.error(`Embedded ${embeddedCount} of ${jobs.length} uncached photos`);
@@ -32,7 +32,7 @@ async function runJobs({ modulePath, jobs, workerCount }) {
   await Promise.all(
     shards
       .filter((shard) => shard.length > 0)
-      .map((shard) => runWorker({ modulePath, jobs: shard, onEmbedded })),
+      .map((shard) => runWorker({ modulePath, jobs: shard, handleEmbedded })),
   );
 }
 

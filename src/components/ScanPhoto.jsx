@@ -15,13 +15,13 @@ export function ScanPhoto({ photo, crop, isThumbnail, label, contentFit = 'cover
   const { photoFiles } = useSession();
   const [failedUris, setFailedUris] = useState([]);
 
-  const unlessFailed = (source) => (source && !failedUris.includes(source.uri) ? source : null);
-  const getLocalSource = (name) => unlessFailed(name && { uri: photoFiles.getUri(name) });
+  const getUsableSource = (source) => (source && !failedUris.includes(source.uri) ? source : null);
+  const getLocalSource = (name) => getUsableSource(name && { uri: photoFiles.getUri(name) });
 
   const thumbnailSource = getLocalSource(getThumbnailName(photo.id));
   const preferredSource = (isThumbnail && thumbnailSource) || getLocalSource(photo.localUri);
   const remoteSource = useRemotePhotoSource(preferredSource ? null : photo.remoteId);
-  const source = preferredSource ?? unlessFailed(remoteSource) ?? thumbnailSource;
+  const source = preferredSource ?? getUsableSource(remoteSource) ?? thumbnailSource;
 
   return (
     <View style={[styles.frame, contentFit === 'cover' && styles.placeholder, style]}>

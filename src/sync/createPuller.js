@@ -130,11 +130,11 @@ export function createPuller({ replica, database, onError }) {
   function subscribeAll(session, serverTime, { onApplied, onFailure }) {
     const since = serverTime - CURSOR_OVERLAP_MS;
     for (const collection of COLLECTIONS) {
-      const onDocuments = (documents) => {
+      const handleDocuments = (documents) => {
         if (session.isClosed()) return;
         session.trackTask(applyAndCascade(collection, documents).then(onApplied, onFailure));
       };
-      session.addCleanup(database.subscribe(collection, since, onDocuments, onFailure));
+      session.addCleanup(database.subscribe(collection, since, handleDocuments, onFailure));
     }
   }
 

@@ -49,15 +49,16 @@ export function createSession() {
     const interruption = new Promise((_, reject) => {
       interrupt = reject;
     });
-    const abandon = () => interrupt(new SessionClosedError());
-    const expire = () => interrupt(new Failure('timeout', `No response: timeoutMs=${timeoutMs}`));
-    const cancelTimer = timeoutMs === null ? null : startTimer(expire, timeoutMs);
-    addCleanup(abandon);
+    const cancelCall = () => interrupt(new SessionClosedError());
+    const timeOutCall = () =>
+      interrupt(new Failure('timeout', `No response: timeoutMs=${timeoutMs}`));
+    const cancelTimer = timeoutMs === null ? null : startTimer(timeOutCall, timeoutMs);
+    addCleanup(cancelCall);
     try {
       return await Promise.race([operation(), interruption]);
     } finally {
       cancelTimer?.();
-      cleanups.delete(abandon);
+      cleanups.delete(cancelCall);
     }
   }
 

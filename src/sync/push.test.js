@@ -5,7 +5,7 @@ import {
   holdCalls,
   installFakeTimers,
   MINUTE_MS,
-  neverSettle,
+  createPendingPromise,
   rejectWith,
   SECOND_MS,
 } from '../../tests/support/fakeBackend';
@@ -90,7 +90,7 @@ test('retries on time when the clock moves back a year during the back-off', asy
 });
 
 test('sends other items while one hangs', async () => {
-  phone.database.setDocument.mockImplementationOnce(neverSettle);
+  phone.database.setDocument.mockImplementationOnce(createPendingPromise);
   const hangingFarm = await phone.addFarm();
   await phone.addFarm();
   await advanceTime();

@@ -6,7 +6,7 @@ import {
   holdCalls,
   installFakeTimers,
   MINUTE_MS,
-  neverSettle,
+  createPendingPromise,
   rejectWith,
   SECOND_MS,
 } from '../../tests/support/fakeBackend';
@@ -56,7 +56,7 @@ describe('uploading', () => {
   test('uploads one photo at a time after a timeout', async () => {
     phone.mediaStore.put.mockImplementation(rejectWith('timeout'));
     await submitScan({ photoCount: 3 });
-    phone.mediaStore.put.mockClear().mockImplementation(neverSettle);
+    phone.mediaStore.put.mockClear().mockImplementation(createPendingPromise);
 
     await advanceTime(30 * SECOND_MS);
 
@@ -64,7 +64,7 @@ describe('uploading', () => {
   });
 
   test('uploads one photo at a time after an interrupted upload', async () => {
-    phone.mediaStore.put.mockImplementation(neverSettle);
+    phone.mediaStore.put.mockImplementation(createPendingPromise);
     await submitScan({ photoCount: 3 });
     await phone.setIsOnline(false);
     phone.mediaStore.put.mockClear();
@@ -78,7 +78,7 @@ describe('uploading', () => {
     phone.mediaStore.put.mockImplementationOnce(rejectWith('timeout'));
     await submitScan();
     await advanceTime(30 * SECOND_MS);
-    phone.mediaStore.put.mockClear().mockImplementation(neverSettle);
+    phone.mediaStore.put.mockClear().mockImplementation(createPendingPromise);
 
     await submitScan({ photoCount: 3 });
 
@@ -145,7 +145,7 @@ describe('failing analysis', () => {
   });
 
   test('counts two minutes without an answer as one attempt', async () => {
-    backend.analyseScan.mockImplementation(neverSettle);
+    backend.analyseScan.mockImplementation(createPendingPromise);
     const id = await submitScan();
 
     await advanceTime(2 * MINUTE_MS - 1);
@@ -155,7 +155,7 @@ describe('failing analysis', () => {
   });
 
   test('does not count time offline towards the two minutes', async () => {
-    backend.analyseScan.mockImplementation(neverSettle);
+    backend.analyseScan.mockImplementation(createPendingPromise);
     const id = await submitScan();
 
     await phone.setIsOnline(false);
@@ -201,7 +201,7 @@ describe('failing analysis', () => {
   });
 
   test('lets another phone time out and retry the request of a lost phone', async () => {
-    backend.analyseScan.mockImplementationOnce(neverSettle);
+    backend.analyseScan.mockImplementationOnce(createPendingPromise);
     const id = await submitScan();
     await phone.stop();
     const otherPhone = await backend.startPhone();

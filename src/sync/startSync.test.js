@@ -5,7 +5,7 @@ import {
   holdCalls,
   installFakeTimers,
   MINUTE_MS,
-  neverSettle,
+  createPendingPromise,
   rejectWith,
   SECOND_MS,
 } from '../../tests/support/fakeBackend';
@@ -28,7 +28,7 @@ const countCalls = (service) =>
 /** Makes every database call hang. Returns the function that ends this. */
 function dropAllTraffic() {
   const names = Object.keys(phone.database).filter((name) => name !== 'subscribe');
-  names.forEach((name) => phone.database[name].mockImplementation(neverSettle));
+  names.forEach((name) => phone.database[name].mockImplementation(createPendingPromise));
   return () =>
     names.forEach((name) => phone.database[name].mockImplementation(backend.database[name]));
 }

@@ -6,8 +6,8 @@ const DATE_FORMAT = 'YYYY-MM-DD';
 export function toDateString(time) {
   // History and the export call this for every day or scan, where moment is too slow.
   const date = new Date(time);
-  const pad = (value) => String(value).padStart(2, '0');
-  return `${date.getFullYear()}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
+  const padNumber = (value) => String(value).padStart(2, '0');
+  return `${date.getFullYear()}-${padNumber(date.getMonth() + 1)}-${padNumber(date.getDate())}`;
 }
 
 /** Returns the start of the local day that `dateString` names. */

@@ -15,7 +15,7 @@ const DELETE_ACTIONS = {
   notes: 'deleteNote',
 };
 
-const pick = (values, choice) => values[choice % values.length];
+const selectValue = (values, choice) => values[choice % values.length];
 
 // A user command resolves to the `[collection, record]` that it saved, if any. `pickRecord`
 // returns undefined when the phone has no such record.
@@ -61,7 +61,7 @@ const USER_COMMANDS = {
   },
 
   async deleteRecord({ phone, pickRecord, choice, history, deviceIndex }) {
-    const collection = pick([...COLLECTIONS, 'fields', 'scans'], choice);
+    const collection = selectValue([...COLLECTIONS, 'fields', 'scans'], choice);
     const record = pickRecord(collection);
     if (!record) return;
     await phone.actions[DELETE_ACTIONS[collection]](record.id);
@@ -72,7 +72,7 @@ const USER_COMMANDS = {
 };
 
 const FAULT_COMMANDS = {
-  setLinkMode: ({ device, choice }) => device.link.setMode(pick(LINK_MODES, choice)),
+  setLinkMode: ({ device, choice }) => device.link.setMode(selectValue(LINK_MODES, choice)),
   restoreLink: ({ device }) => device.link.setMode('up'),
   deliverLateWrite({ device: { link }, choice }) {
     link.heldWrites.splice(choice % link.heldWrites.length, 1).forEach((deliver) => deliver());
@@ -82,13 +82,13 @@ const FAULT_COMMANDS = {
     device.writesUntilCrash = choice % 8;
   },
   setClock({ device, choice }) {
-    device.clockOffsetMs = pick(CLOCK_OFFSETS_MS, choice);
+    device.clockOffsetMs = selectValue(CLOCK_OFFSETS_MS, choice);
   },
   setStorageFull({ device, choice }) {
     device.isStorageFull = choice % 4 === 0;
   },
   setAnalysisMode({ analysis, choice }) {
-    analysis.mode = pick(ANALYSIS_MODES, choice);
+    analysis.mode = selectValue(ANALYSIS_MODES, choice);
   },
   enterForeground: ({ device }) => device.phone.appState.setIsActive(true),
 };
@@ -110,7 +110,8 @@ export const commandArbitrary = fc.record({
 async function runUserCommand(name, context) {
   const { phone, history, deviceIndex, recordChoice } = context;
   const stateBefore = phone.getState();
-  const pickRecord = (collection) => pick([...stateBefore[collection].values()], recordChoice);
+  const pickRecord = (collection) =>
+    selectValue([...stateBefore[collection].values()], recordChoice);
   try {
     const [collection, record] = (await USER_COMMANDS[name]({ ...context, pickRecord })) ?? [];
     if (!record) return;

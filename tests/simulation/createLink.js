@@ -13,7 +13,7 @@ const UPLOAD_TIMEOUT_MS = 60_000;
 export const LINK_MODES = ['up', 'offline', 'dead', 'lateWrites', 'lostAcks'];
 
 export const delay = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
-const neverSettle = () => new Promise(() => {});
+const createPendingPromise = () => new Promise(() => {});
 
 /** The unreliable connection between one phone and `database`. `getLatencyMs()` is seeded. */
 export function createLink({ database, getLatencyMs }) {
@@ -24,7 +24,7 @@ export function createLink({ database, getLatencyMs }) {
 
   const isCarrying = () => mode !== 'offline' && mode !== 'dead';
 
-  async function respond(operation) {
+  async function sendResponse(operation) {
     const result = operation();
     await Promise.allSettled([result, delay(getLatencyMs())]);
     return result;
@@ -33,22 +33,22 @@ export function createLink({ database, getLatencyMs }) {
   async function read(operation) {
     await delay(getLatencyMs());
     if (mode === 'offline') throw new Failure('no_connection', 'Link is offline');
-    return mode === 'dead' ? neverSettle() : respond(operation);
+    return mode === 'dead' ? createPendingPromise() : sendResponse(operation);
   }
 
   async function write(operation) {
     await delay(getLatencyMs());
-    if (mode === 'up') return respond(operation);
-    const deliver = () => operation().catch(() => {});
-    if (mode === 'lostAcks') deliver();
-    else heldWrites.push(deliver);
-    return neverSettle();
+    if (mode === 'up') return sendResponse(operation);
+    const deliverWrite = () => operation().catch(() => {});
+    if (mode === 'lostAcks') deliverWrite();
+    else heldWrites.push(deliverWrite);
+    return createPendingPromise();
   }
 
   async function upload(operation) {
     await delay(getLatencyMs());
     if (mode === 'offline') throw new Failure('no_connection', 'Link is offline');
-    if (mode === 'up' || mode === 'lateWrites') return respond(operation);
+    if (mode === 'up' || mode === 'lateWrites') return sendResponse(operation);
     if (mode === 'lostAcks') await operation();
     await delay(UPLOAD_TIMEOUT_MS);
     throw new Failure('timeout', 'Upload timed out');

@@ -20,7 +20,7 @@ export function buildResult(scan) {
 export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
 /** An implementation for a mocked remote call that never gets an answer. */
-export const neverSettle = () => new Promise(() => {});
+export const createPendingPromise = () => new Promise(() => {});
 
 /** Returns an implementation for a mocked remote call that rejects with the failure `kind`. */
 export const rejectWith = (kind) => () => Promise.reject(new Failure(kind, `Injected: ${kind}`));

@@ -22,14 +22,16 @@ function buildPhoto(probabilities, { subjects = { 'tomato/leaf': 1 }, qualityIss
   };
 }
 
-const decide = (...photos) => decideOutcome(head, photos);
+const decideForPhotos = (...photos) => decideOutcome(head, photos);
 const listKeys = (result) => result.findings.map((finding) => finding.conditionKey);
 const blightPhoto = buildPhoto({ blight: 0.99, healthy: 0.01 });
 const healthyPhoto = buildPhoto({ healthy: 0.99, blight: 0.01 });
 
 describe('one photo', () => {
   test('lists the three most probable conditions, with the alternatives low', () => {
-    const result = decide(buildPhoto({ blight: 0.65, mould: 0.05, mite: 0.2, miner: 0.1 }));
+    const result = decideForPhotos(
+      buildPhoto({ blight: 0.65, mould: 0.05, mite: 0.2, miner: 0.1 }),
+    );
 
     expect(result).toMatchObject({ outcome: 'diseased', band: 'medium', unclearReason: null });
     expect(result.findings).toEqual([
@@ -40,23 +42,31 @@ describe('one photo', () => {
   });
 
   test('omits improbable alternatives', () => {
-    expect(listKeys(decide(buildPhoto({ blight: 0.995, mould: 0.005 })))).toEqual(['blight']);
+    expect(listKeys(decideForPhotos(buildPhoto({ blight: 0.995, mould: 0.005 })))).toEqual([
+      'blight',
+    ]);
   });
 
   test('never lists healthy as a finding', () => {
-    expect(listKeys(decide(buildPhoto({ blight: 0.7, healthy: 0.3 })))).toEqual(['blight']);
+    expect(listKeys(decideForPhotos(buildPhoto({ blight: 0.7, healthy: 0.3 })))).toEqual([
+      'blight',
+    ]);
   });
 
   test('is healthy, with a band and no findings, on strong evidence', () => {
-    expect(decide(healthyPhoto)).toMatchObject({ outcome: 'healthy', band: 'high', findings: [] });
+    expect(decideForPhotos(healthyPhoto)).toMatchObject({
+      outcome: 'healthy',
+      band: 'high',
+      findings: [],
+    });
   });
 
   test('is not healthy on evidence that would suffice for a disease', () => {
-    expect(decide(buildPhoto({ healthy: 0.7, mite: 0.3 })).outcome).toBe('unclear');
+    expect(decideForPhotos(buildPhoto({ healthy: 0.7, mite: 0.3 })).outcome).toBe('unclear');
   });
 
   test('keeps its low findings when no condition reaches medium', () => {
-    expect(decide(buildPhoto({ blight: 0.55, mould: 0.45 }))).toMatchObject({
+    expect(decideForPhotos(buildPhoto({ blight: 0.55, mould: 0.45 }))).toMatchObject({
       outcome: 'unclear',
       band: null,
       unclearReason: 'low_confidence',
@@ -68,7 +78,7 @@ describe('one photo', () => {
   });
 
   test('is low_image_quality whatever the head says', () => {
-    expect(decide(buildPhoto({ blight: 1 }, { qualityIssue: 'dark' }))).toMatchObject({
+    expect(decideForPhotos(buildPhoto({ blight: 1 }, { qualityIssue: 'dark' }))).toMatchObject({
       unclearReason: 'low_image_quality',
       findings: [],
       probabilities: { blight: 1 },
@@ -78,7 +88,7 @@ describe('one photo', () => {
   test('suggests the crop that it resembles', () => {
     const subjects = { 'pepper/leaf': 0.9, 'tomato/leaf': 0.1 };
 
-    expect(decide(buildPhoto({ blight: 1 }, { subjects }))).toMatchObject({
+    expect(decideForPhotos(buildPhoto({ blight: 1 }, { subjects }))).toMatchObject({
       unclearReason: 'crop_mismatch',
       suggestedCrop: 'pepper',
       findings: [],
@@ -86,14 +96,18 @@ describe('one photo', () => {
   });
 
   test.each(['other_plant', 'non_plant'])('is unsupported_subject for %s', (subject) => {
-    expect(decide(buildPhoto({ blight: 1 }, { subjects: { [subject]: 1 } }))).toMatchObject({
+    expect(
+      decideForPhotos(buildPhoto({ blight: 1 }, { subjects: { [subject]: 1 } })),
+    ).toMatchObject({
       unclearReason: 'unsupported_subject',
       suggestedCrop: null,
     });
   });
 
   test('names no leaf condition for a fruit of the chosen crop', () => {
-    expect(decide(buildPhoto({ blight: 1 }, { subjects: { 'tomato/fruit': 1 } }))).toMatchObject({
+    expect(
+      decideForPhotos(buildPhoto({ blight: 1 }, { subjects: { 'tomato/fruit': 1 } })),
+    ).toMatchObject({
       outcome: 'unclear',
       findings: [],
     });
@@ -102,7 +116,7 @@ describe('one photo', () => {
 
 describe('several photos', () => {
   test('settle on the condition that all of them support', () => {
-    const result = decide(
+    const result = decideForPhotos(
       buildPhoto({ blight: 0.45, mould: 0.55 }),
       buildPhoto({ blight: 0.45, mite: 0.55 }),
       buildPhoto({ blight: 0.45, miner: 0.55 }),
@@ -112,7 +126,11 @@ describe('several photos', () => {
   });
 
   test('report a condition that one shows although two are healthy', () => {
-    const result = decide(healthyPhoto, buildPhoto({ mite: 0.65, healthy: 0.35 }), healthyPhoto);
+    const result = decideForPhotos(
+      healthyPhoto,
+      buildPhoto({ mite: 0.65, healthy: 0.35 }),
+      healthyPhoto,
+    );
 
     expect(result).toMatchObject({ outcome: 'diseased', findings: [{ conditionKey: 'mite' }] });
   });
@@ -129,20 +147,24 @@ describe('several photos', () => {
   test('ignore one of low quality', () => {
     const blurredPhoto = buildPhoto({ mould: 1 }, { qualityIssue: 'blurred' });
 
-    expect(decide(blightPhoto, blurredPhoto, blightPhoto)).toEqual(
-      decide(blightPhoto, blightPhoto),
+    expect(decideForPhotos(blightPhoto, blurredPhoto, blightPhoto)).toEqual(
+      decideForPhotos(blightPhoto, blightPhoto),
     );
   });
 
   test('ignore one of another subject', () => {
     const shoePhoto = buildPhoto({ mould: 1 }, { subjects: { non_plant: 1 } });
 
-    expect(decide(shoePhoto, blightPhoto, blightPhoto)).toEqual(decide(blightPhoto, blightPhoto));
+    expect(decideForPhotos(shoePhoto, blightPhoto, blightPhoto)).toEqual(
+      decideForPhotos(blightPhoto, blightPhoto),
+    );
   });
 
   test('are a crop_mismatch when most show another crop', () => {
     const pepperPhoto = buildPhoto({ blight: 1 }, { subjects: { 'pepper/leaf': 1 } });
 
-    expect(decide(blightPhoto, pepperPhoto, pepperPhoto).unclearReason).toBe('crop_mismatch');
+    expect(decideForPhotos(blightPhoto, pepperPhoto, pepperPhoto).unclearReason).toBe(
+      'crop_mismatch',
+    );
   });
 });

@@ -15,7 +15,7 @@ const HTTP_STATUS_BY_CODE = {
 };
 
 /** Rejects unless `request` carries a valid ID token of `userId`. */
-async function authorise(auth, request, userId) {
+async function authoriseRequest(auth, request, userId) {
   const idToken = request.get('Authorization')?.replace(/^Bearer /, '') ?? '';
   const { uid } = await auth.verifyIdToken(idToken).catch((cause) => {
     throw new RequestError('unauthenticated', 'ID token is missing or invalid', { cause });
@@ -45,7 +45,7 @@ async function uploadPhoto({ auth, firestore, photoRepository }, request, respon
   if (!isId(userId) || !isId(scanId)) {
     throw new RequestError('invalid_request', 'userId or scanId is missing or malformed');
   }
-  await authorise(auth, request, userId);
+  await authoriseRequest(auth, request, userId);
   const bytes = request.rawBody ?? Buffer.alloc(0);
   await validatePhoto(bytes);
   const remoteId = await photoRepository.save(userId, scanId, bytes);
@@ -61,7 +61,7 @@ async function uploadPhoto({ auth, firestore, photoRepository }, request, respon
 /** `POST ?remoteId`. Responds with `{ remoteId, expiresAt, signature }`, the download's query. */
 async function signDownload({ auth, photoRepository }, request, response) {
   const { userId, remoteId } = parsePhotoQuery(request.query);
-  await authorise(auth, request, userId);
+  await authoriseRequest(auth, request, userId);
   const secret = await photoRepository.getSecret(userId, remoteId);
   const expiresAt = Date.now() + SIGNED_URL_LIFETIME_MS;
   const signature = createSignature({ secret, remoteId, expiresAt });
@@ -91,7 +91,7 @@ async function downloadPhoto({ photoRepository }, request, response) {
 /** `DELETE ?remoteId`. Succeeds for a photo that is already removed. */
 async function removePhoto({ auth, photoRepository }, request, response) {
   const { userId, remoteId } = parsePhotoQuery(request.query);
-  await authorise(auth, request, userId);
+  await authoriseRequest(auth, request, userId);
   await photoRepository.remove(userId, remoteId);
   response.json({});
 }

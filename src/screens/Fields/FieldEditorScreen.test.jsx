@@ -17,7 +17,7 @@ import { navigationRef } from '../../navigation/navigationRef';
 import { getDistanceM } from '../../utils/geometry/plane';
 
 const field = buildField({ farmId: FARM.id });
-const deniedServices = () => ({ location: createTestServices().location });
+const buildDeniedServices = () => ({ location: createTestServices().location });
 const getCameraDistanceM = (point) =>
   getDistanceM(getMapProps().camera.centre, toTestPosition(point));
 
@@ -128,7 +128,7 @@ describe('tapping corners', () => {
 
 describe('the first view', () => {
   test("shows the farm's other fields with location denied", async () => {
-    await openEditor({ records: { fields: [field] }, services: deniedServices() });
+    await openEditor({ records: { fields: [field] }, services: buildDeniedServices() });
     expect(getCameraDistanceM([50, 50])).toBeLessThan(100);
   });
 
@@ -141,7 +141,7 @@ describe('the first view', () => {
   });
 
   test('with nothing known, taps zoom in until a corner can be placed', async () => {
-    await openEditor({ services: deniedServices() });
+    await openEditor({ services: buildDeniedServices() });
     await tapCorners(Array(5).fill([0, 0]));
     expect(getMapProps().camera.zoom).toBeGreaterThan(13);
     expect(screen.getByText('1 point')).toBeOnTheScreen();
@@ -187,7 +187,7 @@ describe('square around me', () => {
   });
 
   test('offers the settings when location is denied', async () => {
-    const { services } = await openEditor({ services: deniedServices() });
+    const { services } = await openEditor({ services: buildDeniedServices() });
     await pressButton('Square around me');
     await pressButton('Open Settings');
     expect(services.links.openSettings).toHaveBeenCalled();

@@ -7,12 +7,12 @@ const getSide = (start, end, point) =>
 /** Compares every pair of non-adjacent edges by orientation tests. */
 function listCrossingPairs(vertices) {
   const edges = vertices.map((start, index) => [start, vertices[(index + 1) % vertices.length]]);
-  const straddles = (edge, [start, end]) => getSide(...edge, start) !== getSide(...edge, end);
+  const isSplitByEdge = (edge, [start, end]) => getSide(...edge, start) !== getSide(...edge, end);
   return edges.flatMap((first, firstIndex) =>
     edges.flatMap((second, secondIndex) => {
       const gap = secondIndex - firstIndex;
       const isCandidate = gap > 1 && gap < edges.length - 1;
-      const doCross = isCandidate && straddles(first, second) && straddles(second, first);
+      const doCross = isCandidate && isSplitByEdge(first, second) && isSplitByEdge(second, first);
       return doCross ? [`${firstIndex}-${secondIndex}`] : [];
     }),
   );
