@@ -3,6 +3,7 @@ import { clearUserData } from '../store/clearUserData';
 import { openUserStore } from '../store/openUserStore';
 import { countPending } from '../store/pending';
 import { startSync } from '../sync/startSync';
+import { createSerialQueue } from '../utils/createSerialQueue';
 
 // Firebase Auth asks its server before it reports the stored user, which takes up to a minute on a
 // weak connection. This copy of the user lets the app open at once.
@@ -12,14 +13,8 @@ const USER_STORAGE_KEY = 'leafscout-signed-in-user';
 export function createSessionManager(services) {
   const { auth, storage, clock, createId, network, appState, crashReporter } = services;
   const store = createStore(() => ({ status: 'loading', session: null }));
-  let lastTransition = Promise.resolve();
-
-  /** Runs `transition` after every earlier one, so that two sessions never overlap. */
-  function enqueueTransition(transition) {
-    const result = lastTransition.then(transition);
-    lastTransition = result.catch(() => {});
-    return result;
-  }
+  // Transitions run one at a time, so that two sessions never overlap.
+  const { runTask: enqueueTransition } = createSerialQueue();
 
   function reportOpenError(error) {
     crashReporter.captureError(error);

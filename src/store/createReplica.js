@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createSerialQueue } from '../utils/createSerialQueue';
 import { Failure } from '../utils/failures';
 import { getPhotoName, getThumbnailName } from '../utils/photoNames';
 import { isDeleted, isLive } from './entries';
@@ -51,13 +52,7 @@ export function createReplica({ userId, storage, photoFiles, clock, data }) {
   const { entries } = data;
   const store = createStore(() => createInitialState(data));
   let { checkpoint } = data;
-  let lastWrite = Promise.resolve();
-
-  function runExclusively(write) {
-    const result = lastWrite.then(write);
-    lastWrite = result.catch(() => {});
-    return result;
-  }
+  const { runTask: runExclusively, waitForTasks: waitForWrites } = createSerialQueue();
 
   /** Stores `value` as JSON, or removes the key when `value` is undefined. */
   async function writeValue(group, name, value) {
@@ -199,6 +194,6 @@ export function createReplica({ userId, storage, photoFiles, clock, data }) {
     getCheckpoint: () => checkpoint,
     updateCheckpoint,
     setSyncStatus,
-    waitForWrites: () => lastWrite,
+    waitForWrites,
   };
 }
