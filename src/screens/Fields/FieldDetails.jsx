@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CROPS } from '../../../functions/shared/crops';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -11,6 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
 import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { usePickerState } from '../../hooks/usePickerState';
 import { useToday } from '../../hooks/useToday';
 import { FarmChoice } from './FarmChoice';
 
@@ -67,15 +68,10 @@ function PlantingDate({ value, onChange }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { isPickerOpen, openPicker, closePicker } = usePickerState();
   const label = value
     ? t('fields.form.plantedOn', { date: formatDate(value, today) })
     : t('fields.form.addPlantingDate');
-
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
 
   return (
     <View style={styles.dateRow}>
@@ -99,7 +95,7 @@ function PlantingDate({ value, onChange }) {
           title={t('fields.form.plantingDate')}
           value={value}
           onSelect={onChange}
-          onClose={() => setIsPickerOpen(false)}
+          onClose={closePicker}
         />
       )}
     </View>

@@ -1,12 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { DateSheet } from '../../components/DateSheet';
 import { FormField } from '../../components/FormField';
 import { Icon } from '../../components/Icon';
 import { colors, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { usePickerState } from '../../hooks/usePickerState';
 import { useToday } from '../../hooks/useToday';
 import { addDays } from '../../utils/dates';
 
@@ -17,7 +17,7 @@ export function DueDateField({ value, onChange }) {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const today = useToday();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { isPickerOpen, openPicker, closePicker } = usePickerState();
 
   const label = t('notes.due.label');
   const choices = [
@@ -28,11 +28,6 @@ export function DueDateField({ value, onChange }) {
     })),
   ];
   const isOtherDate = choices.every(({ date }) => date !== value);
-
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
 
   return (
     <FormField label={label}>
@@ -53,12 +48,7 @@ export function DueDateField({ value, onChange }) {
         />
       </View>
       {isPickerOpen && (
-        <DateSheet
-          title={label}
-          value={value}
-          onSelect={onChange}
-          onClose={() => setIsPickerOpen(false)}
-        />
+        <DateSheet title={label} value={value} onSelect={onChange} onClose={closePicker} />
       )}
     </FormField>
   );

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
@@ -10,6 +9,7 @@ import { ScanPhoto } from '../../components/ScanPhoto';
 import { SelectCard } from '../../components/SelectCard';
 import { radius, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { usePickerState } from '../../hooks/usePickerState';
 import { useToday } from '../../hooks/useToday';
 import { useUserStore } from '../../hooks/useUserStore';
 import { listLinkableScans } from '../../store/selectors/notes';
@@ -62,12 +62,7 @@ export function LinkedScanField({ fieldId, value, onChange }) {
   const navigation = useNavigation();
   const { getScanTitle } = useFormatters();
   const scan = useUserStore((state) => state.scans.get(value));
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
+  const { isPickerOpen, openPicker, closePicker } = usePickerState();
 
   return (
     <View>
@@ -92,7 +87,7 @@ export function LinkedScanField({ fieldId, value, onChange }) {
           fieldId={fieldId}
           value={scan?.id ?? null}
           onSelect={onChange}
-          onClose={() => setIsPickerOpen(false)}
+          onClose={closePicker}
         />
       )}
     </View>

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { FieldPickerSheet } from '../../components/FieldPickerSheet';
 import { FormField } from '../../components/FormField';
 import { SelectCard } from '../../components/SelectCard';
 import { useFieldCreation } from '../../hooks/useFieldCreation';
+import { usePickerState } from '../../hooks/usePickerState';
 import { useUserStore } from '../../hooks/useUserStore';
 import { selectFieldLabel } from '../../store/selectors/fieldChoices';
 
@@ -13,12 +12,7 @@ export function NoteFieldSelect({ value, crop, error, onChange }) {
   const { t } = useTranslation();
   const fieldLabel = useUserStore((state) => selectFieldLabel(state, value));
   const addField = useFieldCreation({ crop, onCreated: onChange });
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
+  const { isPickerOpen, openPicker, closePicker } = usePickerState();
 
   return (
     <FormField error={error}>
@@ -34,7 +28,7 @@ export function NoteFieldSelect({ value, crop, error, onChange }) {
           preferredCrop={crop}
           onSelect={onChange}
           onAddField={addField}
-          onClose={() => setIsPickerOpen(false)}
+          onClose={closePicker}
         />
       )}
     </FormField>
