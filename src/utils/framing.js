@@ -2,7 +2,7 @@
 // `{ zoom, x, y }`: `zoom` 1 fits the photo's short edge to a square frame, and `x` and `y` are the
 // offset of the photo's centre from the frame's, as fractions of the frame's side.
 
-export const MAX_ZOOM = 4;
+const MAX_ZOOM = 4;
 export const CENTRED_VIEWPORT = { zoom: 1, x: 0, y: 0 };
 
 const GUIDE_SIDE_MARGIN = 32;

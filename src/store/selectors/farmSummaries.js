@@ -1,8 +1,7 @@
 import { CROPS } from '../../../functions/shared/crops';
 import { isOverdue } from '../../utils/dates';
 import { compareByName } from '../../utils/text';
-
-const compareNewestFirst = (first, second) => second.capturedAt - first.capturedAt;
+import { compareNewestFirst } from './history';
 
 /** Returns the fields of `farmId`, sorted by name. */
 export function listFarmFields(fields, farmId) {

@@ -1,8 +1,12 @@
 import { toDateString } from '../../utils/dates';
 
+export function compareNewestFirst(firstScan, secondScan) {
+  return secondScan.capturedAt - firstScan.capturedAt;
+}
+
 /** Returns the scans of the `scans` map, newest first. */
 export function sortScans(scans) {
-  return [...scans.values()].sort((first, second) => second.capturedAt - first.capturedAt);
+  return [...scans.values()].sort(compareNewestFirst);
 }
 
 /**

@@ -1,3 +1,5 @@
+import { hasItemFailed } from '../pending';
+
 /** Returns the one word that sums up `sync` and `pending`, the result of `countPending`. */
 export function getSyncState(sync, { scanCount, otherCount, failedCount }) {
   if (!sync.isOnline) return 'offline';
@@ -9,9 +11,10 @@ export function getSyncState(sync, { scanCount, otherCount, failedCount }) {
 
 /** Returns `{ entity, entityId, failureReason }` for each queue item that `failedCount` counts. */
 export function listFailedItems({ queue, scans }) {
-  return [...queue.values()].flatMap(({ entity, entityId, status, failureReason }) => {
+  return [...queue.values()].flatMap((item) => {
+    const { entity, entityId, failureReason } = item;
     const scan = scans.get(entityId);
-    if (status !== 'failed' && scan?.status !== 'failed') return [];
+    if (!hasItemFailed(item, scan)) return [];
     return [{ entity, entityId, failureReason: scan?.failureReason ?? failureReason }];
   });
 }
